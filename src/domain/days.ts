@@ -1,0 +1,131 @@
+import { addDaysToDate, isDateInRange, type DateRange, type IsoDate } from './dates';
+import type { TimeZone } from './timeZone';
+
+/** Every refresh re-reads this many days, because a watch can deliver its steps late. */
+export const REREAD_DAY_COUNT = 7;
+/** Health Connect serves no older data, so a gap is backfilled up to this many days. */
+export const MAX_READ_DAY_COUNT = 30;
+
+export type CountSource = 'health' | 'pedometer';
+
+/** The part of a day that goals, streaks and insights depend on. */
+export interface DayProgress {
+  date: IsoDate;
+  /** Inclusive, in epoch milliseconds. Equals the previous day's `endsAt`. */
+  startsAt: number;
+  /** Exclusive, in epoch milliseconds. */
+  endsAt: number;
+  goal: number;
+  /** `null` is unknown, which is different from 0. */
+  steps: number | null;
+}
+
+export interface DayRecord extends DayProgress {
+  /** The installation that wrote `steps`, or `null` while `steps` is unknown. */
+  installationId: string | null;
+  source: CountSource | null;
+  /** Orders uploads without a clock. 0 marks a change that has not been numbered yet. */
+  revision: number;
+}
+
+export interface StepReading {
+  steps: number | null;
+  installationId: string;
+  source: CountSource;
+}
+
+export function isGoalMet({ steps, goal }: Pick<DayProgress, 'steps' | 'goal'>): boolean {
+  return steps !== null && steps >= goal;
+}
+
+export function sumSteps(days: readonly Pick<DayProgress, 'steps'>[]): number {
+  return days.reduce((total, day) => total + (day.steps ?? 0), 0);
+}
+
+export function filterDaysInRange<Day extends { date: IsoDate }>(
+  days: readonly Day[],
+  range: DateRange,
+): Day[] {
+  return days.filter((day) => isDateInRange(day.date, range));
+}
+
+/** Creates a day without a count that ends at the closing midnight of `date` in `timeZone`. */
+export function createDay(
+  date: IsoDate,
+  goal: number,
+  timeZone: TimeZone,
+  startsAt = timeZone.getStartOfDate(date),
+): DayRecord {
+  const endsAt = Math.max(startsAt, timeZone.getStartOfDate(addDaysToDate(date, 1)));
+  return {
+    date,
+    startsAt,
+    endsAt,
+    goal,
+    steps: null,
+    installationId: null,
+    source: null,
+    revision: 0,
+  };
+}
+
+function discardFutureDays(days: readonly DayRecord[], now: number): DayRecord[] {
+  const futureCountTotal = days.filter((day) => day.startsAt > now && day.steps).length;
+  // More counts than a backfill could restore mean that `now` is wrong, not the history.
+  return futureCountTotal > MAX_READ_DAY_COUNT
+    ? [...days]
+    : days.filter((day) => day.startsAt <= now);
+}
+
+/**
+ * Returns contiguous days whose last element is the current day. New days take `goal`. An empty
+ * history starts `REREAD_DAY_COUNT` days back, so that the first read fills the current week.
+ */
+export function rollOverDays(
+  days: readonly DayRecord[],
+  now: number,
+  goal: number,
+  timeZone: TimeZone,
+): DayRecord[] {
+  const result = discardFutureDays(days, now);
+  let day =
+    result.pop() ??
+    createDay(addDaysToDate(timeZone.getDate(now), 1 - REREAD_DAY_COUNT), goal, timeZone);
+  result.push(day);
+  while (day.endsAt <= now) {
+    day = createDay(addDaysToDate(day.date, 1), goal, timeZone, day.endsAt);
+    result.push(day);
+  }
+  return result;
+}
+
+/** Returns the last 7 days and every day that ended after `lastReadAt`, up to 30 days. */
+export function listDaysToRead(days: readonly DayRecord[], lastReadAt: number | null): DayRecord[] {
+  const readableDays = days.slice(-MAX_READ_DAY_COUNT);
+  const rereadIndex = readableDays.length - REREAD_DAY_COUNT;
+  return readableDays.filter(
+    (day, index) => index >= rereadIndex || lastReadAt === null || day.endsAt > lastReadAt,
+  );
+}
+
+type CountWriter = Pick<DayRecord, 'installationId' | 'source'>;
+
+export function isSameWriter(first: CountWriter, second: CountWriter): boolean {
+  return first.installationId === second.installationId && first.source === second.source;
+}
+
+/** An unknown count replaces nothing, and only the writer of the stored count may lower it. */
+export function canReplaceCount(
+  day: DayRecord,
+  candidate: CountWriter & Pick<DayRecord, 'steps'>,
+): boolean {
+  if (candidate.steps === null || candidate.steps === day.steps) {
+    return false;
+  }
+  return day.steps === null || candidate.steps > day.steps || isSameWriter(day, candidate);
+}
+
+/** After travel, a day ends at midnight in another zone, or at a later date's midnight. */
+export function isEndingAtNextMidnight(day: DayProgress, now: number, timeZone: TimeZone): boolean {
+  return day.endsAt === timeZone.getStartOfDate(addDaysToDate(timeZone.getDate(now), 1));
+}
