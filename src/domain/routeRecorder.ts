@@ -8,11 +8,11 @@ const MAX_SPEED_MPS = 7;
 /** Fixes with a larger error come from Wi-Fi or cell towers and cannot trace a path. */
 const MAX_ACCURACY_M = 50;
 const SMOOTHING_TIME_CONSTANT_MS = 3000;
-const MIN_POINT_SPACING_M = 7;
-const SPACING_PER_ACCURACY = 1.5;
+const MIN_POINT_SPACING_M = 10;
+const SPACING_PER_ACCURACY = 2;
 /** Slower displacement may be drift, so it must reach a multiple of the spacing to count. */
 const DRIFT_SPEED_MPS = 0.4;
-const DRIFT_SPACING_FACTOR = 2.5;
+const DRIFT_SPACING_FACTOR = 2;
 
 /** Constant-size state of a recording; the caller stores the points. */
 export interface RouteRecorder {
