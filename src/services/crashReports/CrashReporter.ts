@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Records an unexpected error. Never throws. */
+  reportError(error: unknown): void;
+}

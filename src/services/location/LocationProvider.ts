@@ -1,0 +1,3 @@
+export interface LocationProvider {
+  stopUpdates(): Promise<void>;
+}

@@ -1,0 +1,42 @@
+import { addBillingListeners } from './billing/listeners';
+import { addClockListeners } from './clock/listeners';
+import { addCompanionListeners } from './companion/listeners';
+import { addConnectionListeners } from './connection/listeners';
+import { addConsentListeners } from './consent/listeners';
+import { addEncouragementsListeners } from './encouragements/listeners';
+import { addEntitlementListeners } from './entitlement/listeners';
+import { addLocationListeners } from './location/listeners';
+import { addNotificationsListeners } from './notifications/listeners';
+import { addOutboxListeners } from './outbox/listeners';
+import { addPairingListeners } from './pairing/listeners';
+import { addPartnerListeners } from './partner/listeners';
+import { addPartnerLocationListeners } from './partnerLocation/listeners';
+import { addProfileListeners } from './profile/listeners';
+import { addRoutesListeners } from './routes/listeners';
+import { addSessionListeners } from './session/listeners';
+import { addStepHistoryListeners } from './stepHistory/listeners';
+import { addStepsListeners } from './steps/listeners';
+import { addStrideListeners } from './stride/listeners';
+import type { AppStartListening } from './types';
+
+export function addListeners(startListening: AppStartListening): void {
+  addClockListeners(startListening);
+  addBillingListeners(startListening);
+  addCompanionListeners(startListening);
+  addConnectionListeners(startListening);
+  addConsentListeners(startListening);
+  addEncouragementsListeners(startListening);
+  addEntitlementListeners(startListening);
+  addLocationListeners(startListening);
+  addNotificationsListeners(startListening);
+  addOutboxListeners(startListening);
+  addPairingListeners(startListening);
+  addPartnerListeners(startListening);
+  addPartnerLocationListeners(startListening);
+  addProfileListeners(startListening);
+  addRoutesListeners(startListening);
+  addSessionListeners(startListening);
+  addStepHistoryListeners(startListening);
+  addStepsListeners(startListening);
+  addStrideListeners(startListening);
+}

@@ -1,0 +1,3 @@
+import type { AppStartListening } from '../types';
+
+export function addBillingListeners(_startListening: AppStartListening): void {}

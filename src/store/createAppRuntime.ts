@@ -1,0 +1,70 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import type { Services } from '../services/Services';
+import { addListeners } from './addListeners';
+import { updateCurrentTime } from './clock/thunks';
+import { toastRequested } from './events';
+import { restoreStore } from './lifecycle';
+import { createSlicePersister } from './persistence';
+import { createRootReducer } from './rootReducer';
+import type { AppDispatch, AppStartListening, AppStore, AppThunk, RootState } from './types';
+
+/** The store and its life cycle. It exists outside React, because background tasks have no tree. */
+export interface AppRuntime {
+  store: AppStore;
+  startListening: AppStartListening;
+  waitUntilRestored(): Promise<void>;
+  /** Runs `thunk` on the restored store and resolves once the resulting state is stored. */
+  runTask(thunk: AppThunk<unknown>): Promise<void>;
+}
+
+const STORAGE_ERROR_MESSAGE =
+  'Alongside couldn’t save to this phone. Free up some space and reopen the app.';
+
+export function createAppRuntime(services: Services): AppRuntime {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+    onError: (error) => services.crashReporter.reportError(error),
+  });
+  addListeners(listeners.startListening);
+
+  let hasReportedWriteError = false;
+  function handleWriteError(error: Error): void {
+    if (hasReportedWriteError) return;
+    hasReportedWriteError = true;
+    services.crashReporter.reportError(error);
+    store.dispatch(toastRequested({ message: STORAGE_ERROR_MESSAGE, tone: 'error' }));
+  }
+
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(createSlicePersister(services.storage, handleWriteError)),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks traverse years of day records on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+
+  let resolveRehydration: () => void;
+  const restoration = new Promise<void>((resolve) => {
+    resolveRehydration = resolve;
+  }).then(() => store.dispatch(restoreStore()));
+  const persistor = persistStore(store, null, () => resolveRehydration());
+
+  return {
+    store,
+    startListening: listeners.startListening,
+    waitUntilRestored: () => restoration,
+    async runTask(thunk) {
+      await restoration;
+      store.dispatch(updateCurrentTime());
+      try {
+        await store.dispatch(thunk);
+      } finally {
+        await persistor.flush();
+      }
+    },
+  };
+}
