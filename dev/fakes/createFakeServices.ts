@@ -52,7 +52,7 @@ export function createFakeServices(
     crashReporter: { reportError: (error) => console.error(error) },
     fileSharing: createFakeFileSharing(),
     location: createFakeLocationProvider(clock, deviceState),
-    FakeMapView,
+    MapView: FakeMapView,
     network,
     notifications,
     push: createFakePush(phoneId, notifications),
