@@ -1,0 +1,30 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Text } from './Text';
+
+interface FieldMessageProps {
+  error?: string;
+  hint?: string;
+}
+
+/** The line under a field: `error` if there is one, otherwise `hint`. */
+export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  if (error) {
+    return (
+      <Text role="alert" variant="callout" weight="medium" tone="danger">
+        {error}
+      </Text>
+    );
+  }
+  if (!hint) return null;
+  return (
+    <Text variant="callout" color="textSecondary">
+      {hint}
+    </Text>
+  );
+}
