@@ -1,0 +1,66 @@
+import { addMilliseconds, differenceInMilliseconds, max, subMilliseconds } from 'date-fns';
+import type { Grant, LatestLocation } from './consent.js';
+import { JITTER_TOLERANCE_MS, POINT_TTL_MS, PUBLISH_INTERVAL_MS } from './limits.js';
+import { limitPointLevel } from './point.js';
+import type { LocationUpdate } from './schemas.js';
+
+export type PublishDecision =
+  | { action: 'store'; location: LatestLocation }
+  | { action: 'ignore' }
+  | { action: 'throttle'; retryAfterMs: number };
+
+export function createLocation(update: LocationUpdate, grant: Grant, now: Date): LatestLocation {
+  const fix = update.fix && update.fix.ageMs < POINT_TTL_MS ? update.fix : null;
+  return {
+    point: fix && limitPointLevel(fix, grant.level),
+    recordedAt: subMilliseconds(now, fix?.ageMs ?? 0),
+    consentVersion: update.consentVersion,
+    sequence: update.sequence,
+    nextPublishAt: addMilliseconds(now, PUBLISH_INTERVAL_MS[grant.mode]),
+  };
+}
+
+// `recordedAt` is stamped on receipt, so only `sequence` can detect a request delayed in transit.
+function isOutOfOrder(received: LatestLocation, stored: LatestLocation): boolean {
+  if (received.consentVersion === stored.consentVersion && received.sequence <= stored.sequence) {
+    return true;
+  }
+  return (
+    stored.point !== null &&
+    differenceInMilliseconds(stored.recordedAt, received.recordedAt) > JITTER_TOLERANCE_MS
+  );
+}
+
+/** While paused, a publish is a heartbeat: it refreshes `recordedAt` and does not move the point. */
+export function freezePoint(received: LatestLocation, stored: LatestLocation): LatestLocation {
+  if (!received.point || !stored.point) {
+    return received;
+  }
+  const isLevelRaised = received.point.level === 'precise' && stored.point.level === 'approximate';
+  return isLevelRaised
+    ? received
+    : { ...received, point: limitPointLevel(stored.point, received.point.level) };
+}
+
+export function decidePublish(
+  received: LatestLocation,
+  stored: LatestLocation | null,
+  now: Date,
+): PublishDecision {
+  if (stored && isOutOfOrder(received, stored)) {
+    return { action: 'ignore' };
+  }
+  const isStateChange =
+    stored?.consentVersion !== received.consentVersion ||
+    stored.point?.level !== received.point?.level;
+  if (isStateChange) {
+    return { action: 'store', location: received };
+  }
+  const earlyByMs = differenceInMilliseconds(max([stored.nextPublishAt, now]), now);
+  if (earlyByMs > JITTER_TOLERANCE_MS) {
+    return { action: 'throttle', retryAfterMs: earlyByMs };
+  }
+  // An early publish postpones the next one, so the tolerance does not raise the average rate.
+  const nextPublishAt = addMilliseconds(received.nextPublishAt, earlyByMs);
+  return { action: 'store', location: { ...received, nextPublishAt } };
+}
