@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline, SvgXml } from 'react-native-svg';
-
 import {
   calculateMetersPerPixel,
   formatSvgPoints,
@@ -65,7 +64,7 @@ export function FakeMapView({
             testID={`map-marker-${marker.symbol}`}
             style={[styles.marker, { left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2 }]}
           >
-            <SvgXml xml={formatMarkerSvg(marker, MARKER_SIZE)} />
+            <SvgXml xml={formatMarkerSvg(marker)} width={MARKER_SIZE} height={MARKER_SIZE} />
           </View>
         );
       })}

@@ -1,7 +1,4 @@
-export interface Coordinates {
-  latitude: number;
-  longitude: number;
-}
+import { convertToRadians, offsetCoordinates, type Coordinates } from './coordinates';
 
 /** A position in density-independent pixels, with `y` increasing southwards. */
 export interface ScreenPoint {
@@ -27,22 +24,23 @@ export interface CameraFit {
   topInset?: number;
 }
 
-const TILE_SIZE = 256;
+export const TILE_SIZE = 256;
 const EQUATOR_LENGTH_M = 40_075_016.686;
 const MAX_MERCATOR_LATITUDE = 85.051129;
 const MAX_ZOOM = 16;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+const MAX_SIMILAR_ZOOM_DELTA = 0.15;
+const MAX_SIMILAR_OFFSET = 16;
 
 /** Projects onto the unit square whose origin is the north-west corner of the world. */
-function projectToWorld({ latitude, longitude }: Coordinates): ScreenPoint {
-  const clamped = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, latitude));
+function projectToWorld({ lat, lng }: Coordinates): ScreenPoint {
+  const clamped = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
   return {
-    x: longitude / 360 + 0.5,
-    y: 0.5 - Math.asinh(Math.tan(clamped * RADIANS_PER_DEGREE)) / (2 * Math.PI),
+    x: lng / 360 + 0.5,
+    y: 0.5 - Math.asinh(Math.tan(convertToRadians(clamped))) / (2 * Math.PI),
   };
 }
 
-/** Returns the offset in pixels from the camera's centre, taking the shorter way around the world. */
+/** Returns the offset in pixels from the camera's center, taking the shorter way around the world. */
 export function projectToOffset(coordinates: Coordinates, camera: Camera): ScreenPoint {
   const worldSize = TILE_SIZE * 2 ** camera.zoom;
   const point = projectToWorld(coordinates);
@@ -58,8 +56,8 @@ export function unprojectOffset(offset: ScreenPoint, camera: Camera): Coordinate
   const x = center.x + offset.x / worldSize;
   const y = center.y + offset.y / worldSize;
   return {
-    latitude: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
-    longitude: (x - Math.floor(x) - 0.5) * 360,
+    lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * (180 / Math.PI),
+    lng: (x - Math.floor(x) - 0.5) * 360,
   };
 }
 
@@ -77,15 +75,16 @@ export function formatSvgPoints(path: readonly Coordinates[], camera: Camera, si
 }
 
 export function calculateMetersPerPixel({ center, zoom }: Camera): number {
-  const parallelLengthM = EQUATOR_LENGTH_M * Math.cos(center.latitude * RADIANS_PER_DEGREE);
+  const parallelLengthM = EQUATOR_LENGTH_M * Math.cos(convertToRadians(center.lat));
   return parallelLengthM / (TILE_SIZE * 2 ** zoom);
 }
 
 /** Returns the north-west and south-east corners of the circle's bounding box. */
 export function calculateCircleCorners(center: Coordinates, radiusM: number): Coordinates[] {
-  const camera = { center, zoom: 0 };
-  const radius = radiusM / calculateMetersPerPixel(camera);
-  return [-radius, radius].map((offset) => unprojectOffset({ x: offset, y: offset }, camera));
+  return [
+    offsetCoordinates(center, radiusM, -radiusM),
+    offsetCoordinates(center, -radiusM, radiusM),
+  ];
 }
 
 /** Returns the closest camera that shows all `points`, or null if `points` is empty. */
@@ -114,9 +113,6 @@ export function fitCamera(
   const centerOffset = { x: (minX + maxX) / 2, y: (minY + maxY - topInset / scale) / 2 };
   return { center: unprojectOffset(centerOffset, originCamera), zoom: Math.log2(scale) };
 }
-
-const MAX_SIMILAR_ZOOM_DELTA = 0.15;
-const MAX_SIMILAR_OFFSET = 16;
 
 export function areCamerasSimilar(first: Camera, second: Camera): boolean {
   const { x, y } = projectToOffset(second.center, first);

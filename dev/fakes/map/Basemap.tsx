@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-
 import type { Camera, Size } from '../../../src/domain/mapProjection';
 import { convertToGridPosition, createStreetGrid, GRID_ROTATION_DEGREES } from './streetGrid';
 

@@ -1,9 +1,9 @@
+import type { Coordinates } from '../../../src/domain/coordinates';
 import {
   calculateMetersPerPixel,
   projectToOffset,
   unprojectOffset,
   type Camera,
-  type Coordinates,
 } from '../../../src/domain/mapProjection';
 
 /** A position in city blocks. Streets run along integer columns and rows. */
@@ -22,8 +22,8 @@ const SINE = Math.sin((GRID_ROTATION_DEGREES * Math.PI) / 180);
  * Returns the grid around `coordinates`, as a camera at its origin for which one pixel is one
  * block. The origin is the nearest whole degree, so streets stay fixed while the map moves.
  */
-export function createStreetGrid({ latitude, longitude }: Coordinates): Camera {
-  const center = { latitude: Math.round(latitude), longitude: Math.round(longitude) };
+export function createStreetGrid({ lat, lng }: Coordinates): Camera {
+  const center = { lat: Math.round(lat), lng: Math.round(lng) };
   return { center, zoom: Math.log2(calculateMetersPerPixel({ center, zoom: 0 }) / BLOCK_SIZE_M) };
 }
 

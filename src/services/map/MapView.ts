@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-
-import type { Camera, Coordinates, Size } from '../../domain/mapProjection';
+import type { Coordinates } from '../../domain/coordinates';
+import type { Camera, Size } from '../../domain/mapProjection';
 
 export const POLYLINE_WIDTH = 6;
 export const CIRCLE_STROKE_WIDTH = 2;
@@ -35,7 +35,7 @@ export interface MapOverlays {
 }
 
 export interface MapViewProps extends MapOverlays {
-  /** `camera.center` is drawn at the centre of `size`. */
+  /** `camera.center` is drawn at the center of `size`. */
   camera: Camera;
   /** The visible viewport. The view fills its parent, which is `bottomInset` taller than this. */
   size: Size;

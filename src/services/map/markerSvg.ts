@@ -22,7 +22,7 @@ function formatSymbol(symbol: MarkerSymbol, color: string): string {
   }
 }
 
-/** Returns an SVG document of `sizePx` by `sizePx` pixels whose centre is the marker's position. */
-export function formatMarkerSvg({ symbol, color }: MapMarker, sizePx: number): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 ${sizePx} ${sizePx}"><g transform="scale(${sizePx / MARKER_SIZE})">${formatSymbol(symbol, color)}</g></svg>`;
+/** Returns an SVG document whose center is the marker's position. */
+export function formatMarkerSvg({ symbol, color }: MapMarker): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${MARKER_SIZE} ${MARKER_SIZE}">${formatSymbol(symbol, color)}</svg>`;
 }
