@@ -11,5 +11,8 @@ export function createFakeFileSharing(): FakeFileSharing {
     async shareFile(file) {
       sharedFiles.push(file);
     },
+    deleteFiles() {
+      sharedFiles.length = 0;
+    },
   };
 }

@@ -8,4 +8,6 @@ export interface TextFile {
 export interface FileSharing {
   /** Opens the system share sheet for `file`. */
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the temporary copy of the last shared file. */
+  deleteFiles(): void;
 }
