@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+export interface DiscardSheetProps {
+  isVisible: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardSheet(props: DiscardSheetProps): ReactElement {
+  return (
+    <ConfirmSheet
+      title="Discard your changes?"
+      message="What you typed hasn’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import type { IconName } from './Icon';
+import { RingIllustration } from './RingIllustration';
+import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
+
+interface ScreenIntroProps {
+  /** Left out on small phones, so that the fields stay above the keyboard. */
+  icon?: IconName;
+  title: string;
+  children: ReactNode;
+}
+
+/** The question or task at the top of a form, with one sentence of explanation. */
+export function ScreenIntro({ icon, title, children }: ScreenIntroProps): ReactElement {
+  const isCompact = useIsCompact();
+  return (
+    <View style={styles.intro}>
+      {icon && !isCompact && (
+        <View style={styles.illustration}>
+          <RingIllustration icon={icon} size={96} />
+        </View>
+      )}
+      <Text role="heading" variant={isCompact ? 'stat' : 'title'} align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.sm, marginBottom: spacing.md, paddingHorizontal: spacing.sm },
+  illustration: { alignSelf: 'center', marginBottom: spacing.md },
+});
