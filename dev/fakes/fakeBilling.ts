@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import type { Plan } from '../../src/domain/entitlement';
 import type { Offer } from '../../src/domain/offers';
 import type { Billing, Purchase } from '../../src/services/billing/Billing';
@@ -30,10 +29,8 @@ export function createFakeBilling(clock: Clock, deviceState: DeviceState): FakeB
   const purchaseUpdates = createEmitter<Purchase>();
 
   function createPurchase(plan: Plan, accountToken: string): Purchase {
-    const transactionId = randomUUID();
-    const purchasedAt = clock.getTime();
-    const receipt = JSON.stringify({ transactionId, plan, accountToken, purchasedAt });
-    return { store: 'appStore', transactionId, receipt, isFinished: false };
+    const receipt = [plan, accountToken, new Date(clock.getTime()).toISOString()].join('/');
+    return { store: 'appStore', transactionId: receipt, receipt, isFinished: false };
   }
 
   async function getActivePurchase(): Promise<Purchase | null> {
