@@ -1,4 +1,4 @@
-import { addMilliseconds, differenceInMilliseconds, max, subMilliseconds } from 'date-fns';
+import { addMilliseconds, differenceInMilliseconds, subMilliseconds } from 'date-fns';
 import type { Grant, LatestLocation } from './consent.js';
 import { JITTER_TOLERANCE_MS, POINT_TTL_MS, PUBLISH_INTERVAL_MS } from './limits.js';
 import { limitPointLevel } from './point.js';
@@ -56,7 +56,7 @@ export function decidePublish(
   if (isStateChange) {
     return { action: 'store', location: received };
   }
-  const earlyByMs = differenceInMilliseconds(max([stored.nextPublishAt, now]), now);
+  const earlyByMs = Math.max(0, differenceInMilliseconds(stored.nextPublishAt, now));
   if (earlyByMs > JITTER_TOLERANCE_MS) {
     return { action: 'throttle', retryAfterMs: earlyByMs };
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema, instantSchema } from '../http/schemas.js';
 
 const MAX_ACCURACY_M = 100_000;
 const MAX_AGE_MS = 10 * 365 * 24 * 60 * 60_000;
@@ -31,19 +32,19 @@ const locationFixSchema = z
 export const consentSchema = z
   .object({
     consentVersion: counterSchema,
-    pairingId: z.uuid().nullable(),
+    pairingId: idSchema.nullable(),
     shareSteps: z.boolean(),
     continuousLevel: sharingLevelSchema,
     stride: z
       .object({
-        strideId: z.uuid(),
+        strideId: idSchema,
         state: z.enum(['active', 'paused', 'arrived', 'ended']),
         level: sharingLevelSchema,
         liveRoute: z.boolean(),
         expiresInMs: z.int().nullable(),
       })
       .nullable(),
-    plusExpiredAt: z.iso.datetime().nullable().meta({
+    plusExpiredAt: instantSchema.nullable().meta({
       description: 'When entitlement expiry last lowered consent. The next upgrade clears it.',
     }),
   })
@@ -54,7 +55,7 @@ export const consentUpgradeSchema = z
     consentVersion: counterSchema,
     stride: z
       .object({
-        strideId: z.uuid(),
+        strideId: idSchema,
         state: z.enum(['active', 'paused']),
         level: sharingLevelSchema,
         liveRoute: z.boolean(),
@@ -68,24 +69,24 @@ export const consentUpgradeSchema = z
 // Strict, because ignoring a misspelled key would acknowledge a downgrade that was not applied.
 export const consentDowngradeSchema = z
   .strictObject({
-    downgradeId: z.uuid(),
+    downgradeId: idSchema,
     stride: z
       .strictObject({
-        strideId: z.uuid(),
+        strideId: idSchema,
         level: sharingLevelSchema.optional(),
         liveRoute: z.boolean().optional(),
       })
       .optional(),
-    continuous: z.strictObject({ pairingId: z.uuid(), level: sharingLevelSchema }).optional(),
+    continuous: z.strictObject({ pairingId: idSchema, level: sharingLevelSchema }).optional(),
     shareSteps: z.literal(false).optional(),
   })
   .meta({ id: 'ConsentDowngrade' });
 
-export const strideParamsSchema = z.object({ strideId: z.uuid() });
+export const strideParamsSchema = z.object({ strideId: idSchema });
 
 export const strideStateChangeSchema = z
   .object({
-    downgradeId: z.uuid(),
+    downgradeId: idSchema,
     state: z.enum(['paused', 'arrived', 'stopped', 'ended']),
     ageMs: ageMsSchema.optional().meta({ description: 'Time since the tap. Defaults to 0.' }),
     fix: locationFixSchema.optional(),
@@ -93,8 +94,8 @@ export const strideStateChangeSchema = z
   .meta({ id: 'StrideStateChange' });
 
 export const revokeQuerySchema = z.object({
-  downgradeId: z.uuid().optional(),
-  pairingId: z.uuid().optional(),
+  downgradeId: idSchema.optional(),
+  pairingId: idSchema.optional(),
 });
 
 export const locationUpdateSchema = z

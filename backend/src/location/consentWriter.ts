@@ -1,0 +1,62 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ClientBase } from 'pg';
+import type { AppContext } from '../AppContext.js';
+import { emitEvent } from '../realtime/events.js';
+import type { Consent } from './consent.js';
+import { saveConsent } from './consentQueries.js';
+import { deleteLocation, findLocation, saveLocation } from './locationQueries.js';
+import { incrementVersion, restrictLocation } from './transitions.js';
+
+/** Makes every process update the walker's live route and the partner's socket. */
+export async function emitLocationEvent(client: ClientBase, consent: Consent): Promise<void> {
+  if (consent.partnerId) {
+    await emitEvent(client, {
+      type: 'location',
+      walkerId: consent.userId,
+      recipientId: consent.partnerId,
+      hasLiveRoute: consent.stride?.liveRoute ?? false,
+    });
+  }
+}
+
+/** Makes the user's own phone reload consent after a change that it did not request. */
+export function emitConsentChanged(client: ClientBase, userId: string): Promise<void> {
+  return emitEvent(client, { type: 'changed', resource: 'consent', recipientId: userId });
+}
+
+/** Saves `next`, and deletes or snaps the stored point if `next` no longer covers it. */
+export async function replaceConsent(
+  { settings }: AppContext,
+  client: ClientBase,
+  previous: Consent,
+  next: Consent,
+): Promise<void> {
+  await saveConsent(client, next);
+
+  const location = await findLocation(client, settings.locationKey, next.userId);
+  const remainingLocation = location && restrictLocation(location, previous, next);
+  if (!remainingLocation) {
+    await deleteLocation(client, next.userId);
+  } else if (!isDeepStrictEqual(remainingLocation, location)) {
+    await saveLocation(client, settings.locationKey, next.userId, remainingLocation);
+  }
+
+  if (!isDeepStrictEqual({ ...next, version: previous.version }, previous)) {
+    await emitLocationEvent(client, next);
+  }
+}
+
+/**
+ * Saves `next` under a new version. The version increases even if nothing else changes, which
+ * invalidates every upgrade and publish that is still in transit.
+ */
+export async function writeConsent(
+  context: AppContext,
+  client: ClientBase,
+  previous: Consent,
+  next: Consent,
+): Promise<Consent> {
+  const consent = incrementVersion(previous, next);
+  await replaceConsent(context, client, previous, consent);
+  return consent;
+}
