@@ -6,6 +6,9 @@ export const REREAD_DAY_COUNT = 7;
 /** Health Connect serves no older data, so a gap is backfilled up to this many days. */
 export const MAX_READ_DAY_COUNT = 30;
 
+/** The server refuses a higher count. */
+export const MAX_DAILY_STEPS = 500_000;
+
 export type CountSource = 'health' | 'pedometer';
 
 /** The part of a day that goals, streaks and insights depend on. */
