@@ -26,6 +26,11 @@ export interface RouteSummary {
   thumbnail: RouteThumbnail;
 }
 
+export interface Route {
+  summary: RouteSummary;
+  points: RoutePoint[];
+}
+
 /** Groups consecutive `points` by `segment`. */
 export function splitSegments(points: readonly RoutePoint[]): RoutePoint[][] {
   const segments: RoutePoint[][] = [];
