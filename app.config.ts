@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import type { Widget as AndroidWidget } from 'react-native-android-widget';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 type PrivacyManifest = Required<NonNullable<NonNullable<ExpoConfig['ios']>['privacyManifests']>>;
@@ -14,6 +15,8 @@ const DARK_BACKGROUND = '#191614';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
 const MOTION_USAGE = 'Alongside uses your phone’s motion sensor to count your steps.';
+const WIDGET_LABEL = 'Steps together';
+const WIDGET_DESCRIPTION = 'Today’s progress for you and your partner.';
 
 /** Returns a privacy manifest entry for data that is used only to run the app. */
 function declareCollectedData(type: string, { isLinkedToUser = true } = {}): CollectedData {
@@ -30,6 +33,21 @@ function declareAccessedApi(category: string, reasonCodes: string[]): AccessedAp
   return {
     NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
     NSPrivacyAccessedAPITypeReasons: reasonCodes,
+  };
+}
+
+function declareAndroidWidget(
+  options: Pick<AndroidWidget, 'name' | 'minWidth' | 'targetCellWidth' | 'previewImage'>,
+): AndroidWidget {
+  return {
+    ...options,
+    label: WIDGET_LABEL,
+    description: WIDGET_DESCRIPTION,
+    minHeight: '110dp',
+    targetCellHeight: 2,
+    resizeMode: 'horizontal|vertical',
+    // Android's minimum. The periodic redraw applies midnight and Plus expiry without a network.
+    updatePeriodMillis: 30 * 60_000,
   };
 }
 
@@ -120,7 +138,7 @@ const config: ExpoConfig = {
         image: './assets/splash-icon.png',
         imageWidth: 160,
         backgroundColor: LIGHT_BACKGROUND,
-        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND },
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -153,6 +171,45 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: NOTIFICATION_ICON, color: '#C4453F' }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: APP_GROUP,
+        widgets: [
+          {
+            name: 'StepsWidget',
+            displayName: WIDGET_LABEL,
+            description: WIDGET_DESCRIPTION,
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: [
+          './node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+          './node_modules/@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
+        ],
+        widgets: [
+          declareAndroidWidget({
+            name: 'SmallStepsWidget',
+            minWidth: '110dp',
+            targetCellWidth: 2,
+            previewImage: './assets/widget-preview-small.png',
+          }),
+          declareAndroidWidget({
+            name: 'MediumStepsWidget',
+            minWidth: '250dp',
+            targetCellWidth: 4,
+            previewImage: './assets/widget-preview-medium.png',
+          }),
+        ],
+      },
+    ],
+    ['@bacons/apple-targets', { root: './watch-app' }],
     ...sentryPlugins,
   ],
 };
