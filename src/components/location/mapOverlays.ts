@@ -28,7 +28,7 @@ function createAccuracyCircle(center: Coordinates, radiusM: number, color: strin
 /** Draws the user's own route. It ends at `currentFix` during a stride, and otherwise at a flag. */
 export function createRouteOverlays(
   points: readonly RoutePoint[],
-  currentFix: Omit<LocationFix, 'time'> | null,
+  currentFix: LocationFix | null,
   { tones }: Theme,
 ): MapOverlays {
   const color = tones.self.graphic;
