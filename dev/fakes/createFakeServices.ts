@@ -12,6 +12,8 @@ import { createFakeSecureStorage, type FakeSecureStorage } from './fakeSecureSto
 import { createFakeStepSource, type FakeStepSource } from './fakeStepSource';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
 import { createFakeTransport } from './fakeTransport';
+import { createFakeWatch, type FakeWatch } from './fakeWatch';
+import { createFakeWidgets, type FakeWidgets } from './fakeWidgets';
 
 export interface FakeServices extends Services {
   billing: FakeBilling;
@@ -24,6 +26,8 @@ export interface FakeServices extends Services {
   secureStorage: FakeSecureStorage;
   stepSources: { health: FakeStepSource; pedometer: FakeStepSource };
   storage: FakeStorage;
+  watch: FakeWatch;
+  widgets: FakeWidgets;
 }
 
 export interface FakePhone {
@@ -51,6 +55,7 @@ export function createFakeServices(
     },
     crashReporter: { reportError: (error) => console.error(error) },
     fileSharing: createFakeFileSharing(),
+    locale: { getPreferences: () => ({ units: 'metric', weekStartsOn: 1 }) },
     location: createFakeLocationProvider(clock, deviceState),
     MapView: FakeMapView,
     network,
@@ -63,5 +68,7 @@ export function createFakeServices(
     },
     storage: createFakeStorage(phoneId),
     transport: createFakeTransport(apiUrl, network),
+    watch: createFakeWatch(),
+    widgets: createFakeWidgets(),
   };
 }

@@ -4,6 +4,7 @@ import type { Clock } from './clock/Clock';
 import type { AppConfig } from './config/AppConfig';
 import type { CrashReporter } from './crashReports/CrashReporter';
 import type { FileSharing } from './fileSharing/FileSharing';
+import type { Locale } from './locale/Locale';
 import type { LocationProvider } from './location/LocationProvider';
 import type { MapViewProps } from './map/MapView';
 import type { Network } from './network/Network';
@@ -13,6 +14,8 @@ import type { SecureStorage } from './secureStorage/SecureStorage';
 import type { StepSource } from './steps/StepSource';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { Transport } from './transport/Transport';
+import type { Watch } from './watch/Watch';
+import type { Widgets } from './widgets/Widgets';
 
 /** Every device capability. The entry point builds one and passes it to the store and to App. */
 export interface Services {
@@ -21,6 +24,7 @@ export interface Services {
   config: AppConfig;
   crashReporter: CrashReporter;
   fileSharing: FileSharing;
+  locale: Locale;
   location: LocationProvider;
   MapView: ComponentType<MapViewProps>;
   network: Network;
@@ -30,4 +34,6 @@ export interface Services {
   stepSources: { health: StepSource; pedometer: StepSource };
   storage: KeyValueStorage;
   transport: Transport;
+  watch: Watch;
+  widgets: Widgets;
 }
