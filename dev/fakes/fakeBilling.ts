@@ -30,7 +30,7 @@ export function createFakeBilling(clock: Clock, deviceState: DeviceState): FakeB
 
   function createPurchase(plan: Plan, accountToken: string): Purchase {
     const receipt = [plan, accountToken, new Date(clock.getTime()).toISOString()].join('/');
-    return { store: 'appStore', transactionId: receipt, receipt, isFinished: false };
+    return { transactionId: receipt, receipt, isFinished: false };
   }
 
   async function getActivePurchase(): Promise<Purchase | null> {
@@ -38,6 +38,8 @@ export function createFakeBilling(clock: Clock, deviceState: DeviceState): FakeB
   }
 
   return {
+    store: 'appStore',
+
     async getOffers() {
       const behavior = deviceState.getValue<OffersBehavior>('offersBehavior', 'available');
       if (behavior === 'unavailable') throw new Error('offersBehavior is "unavailable"');

@@ -4,7 +4,6 @@ import type { Unsubscribe } from '../Unsubscribe';
 
 /** A paid subscription. It grants nothing until the server has verified `receipt`. */
 export interface Purchase {
-  store: BillingStore;
   transactionId: string;
   receipt: string;
   isFinished: boolean;
@@ -20,6 +19,7 @@ export type PurchaseResult =
 
 /** The phone's app store. Each promise rejects if the store refuses or cannot be reached. */
 export interface Billing {
+  store: BillingStore;
   /** Omits plans that the store does not sell to this user. */
   getOffers(): Promise<Offer[]>;
   /** The store attaches `accountId` to the purchase, which binds it to that account. */

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { StoreBilling, type StoreTransaction } from '../../../modules/store-billing';
 import type { Plan } from '../../domain/entitlement';
 import type { Billing, Purchase } from './Billing';
@@ -16,6 +17,8 @@ function pickPurchase(transactions: StoreTransaction[]): Purchase | null {
 }
 
 export const storeBilling: Billing = {
+  store: Platform.OS === 'ios' ? 'appStore' : 'playStore',
+
   async getOffers() {
     const products = await StoreBilling.getProducts(Object.values(PRODUCT_IDS));
     return PLANS.flatMap((plan) =>

@@ -18,6 +18,8 @@ export interface Entitlements {
 export interface EntitlementState extends Entitlements {
   /** Whether the signed-in account has been sent this phone's preview start. */
   isPreviewReported: boolean;
+  /** The server reports this pairing's entitlement until it has been told of the pairing's end. */
+  endedPairingId: string | null;
   /** A recent reading of the phone's clock. An earlier reading means that it was set back. */
   observedAt: number;
 }
@@ -30,6 +32,7 @@ const initialState: EntitlementState = {
   partner: null,
   preview: null,
   isPreviewReported: false,
+  endedPairingId: null,
   observedAt: 0,
 };
 
@@ -53,7 +56,7 @@ const slice = createSlice({
     },
     entitlementsReceived(state, { payload }: PayloadAction<Entitlements & { receivedAt: number }>) {
       state.own = payload.own;
-      state.partner = payload.partner;
+      state.partner = payload.partner?.pairingId === state.endedPairingId ? null : payload.partner;
       state.observedAt = payload.receivedAt;
       // Before the report, the server's preview may have started later than this phone's.
       if (state.isPreviewReported) state.preview = payload.preview ?? state.preview;
@@ -65,8 +68,9 @@ const slice = createSlice({
         if (time < state.observedAt) applyClockRollback(state, time);
         if (time >= state.observedAt + OBSERVATION_INTERVAL_MS) state.observedAt = time;
       })
-      .addCase(pairingEnded, (state) => {
+      .addCase(pairingEnded, (state, { payload }) => {
         state.partner = null;
+        state.endedPairingId = payload.pairingId;
       })
       .addMatcher(isAnyOf(signedIn, sessionEnded, localDataErased), ({ preview, observedAt }) => ({
         ...initialState,
