@@ -1,0 +1,108 @@
+import { addMinutes, max } from 'date-fns';
+import type { AppContext } from '../AppContext.js';
+import { ApiError } from '../http/ApiError.js';
+import { idSchema } from '../http/schemas.js';
+import { callStore } from './callStore.js';
+import { changeEntitlements } from './changeEntitlements.js';
+import { isRenewable } from './entitlement.js';
+import type { StoreNotification } from './PurchaseVerifier.js';
+import {
+  claimDueSubscriptions,
+  deactivateSubscription,
+  findSubscriptionOwnerId,
+  findUserId,
+  saveSubscription,
+  type SubscriptionKey,
+} from './queries.js';
+import type { Purchase, Store } from './schemas.js';
+
+const RECHECK_INTERVAL_MINUTES = 10;
+const RECHECK_BATCH_SIZE = 50;
+
+/**
+ * Saves the state that the store reports now, and returns whether it knows the subscription.
+ *
+ * The owner is the account that the store names. If it names none, or a deleted one, the owner is
+ * the first `claimantId`. A subscription without an owner is not saved.
+ */
+async function refreshSubscription(
+  context: AppContext,
+  key: SubscriptionKey,
+  claimantId?: string,
+): Promise<boolean> {
+  const checkedAt = context.clock.getDate();
+  const subscription = await callStore(context, key.store, (verifier) =>
+    verifier.fetchSubscription(key.purchaseId),
+  );
+  const accountToken = idSchema.safeParse(subscription?.accountToken);
+  const buyerId = accountToken.success ? await findUserId(context.pool, accountToken.data) : null;
+  const previousOwnerId = await findSubscriptionOwnerId(context.pool, key);
+  const userId = buyerId ?? previousOwnerId ?? claimantId;
+
+  if (subscription && userId) {
+    const { plan, status, expiresAt } = subscription;
+    const nextCheckAt = isRenewable(status)
+      ? max([expiresAt, addMinutes(checkedAt, RECHECK_INTERVAL_MINUTES)])
+      : null;
+    const update = { ...key, userId, plan, status, expiresAt, checkedAt, nextCheckAt };
+    await changeEntitlements(context, [userId, previousOwnerId ?? userId], (client) =>
+      saveSubscription(client, { ...update, shouldReplaceOwner: buyerId !== null }),
+    );
+  } else if (previousOwnerId) {
+    await changeEntitlements(context, [previousOwnerId], (client) =>
+      deactivateSubscription(client, key, checkedAt),
+    );
+  }
+  return subscription !== null;
+}
+
+/** A receipt only identifies a subscription, so replaying it after a refund grants nothing. */
+export async function recordPurchase(
+  context: AppContext,
+  userId: string,
+  { store, receipt }: Purchase,
+): Promise<void> {
+  const purchaseId = await callStore(context, store, (verifier) => verifier.verifyReceipt(receipt));
+  const key = { store, purchaseId };
+  if (!(await refreshSubscription(context, key, userId))) {
+    throw new ApiError(400, 'verification_failed', `${store} has no Plus subscription for receipt`);
+  }
+  if ((await findSubscriptionOwnerId(context.pool, key)) !== userId) {
+    throw new ApiError(
+      409,
+      'purchase_owned_by_another_account',
+      'receipt belongs to another account',
+    );
+  }
+}
+
+/** A notification only identifies a subscription, so duplicates and their order do not matter. */
+export async function handleStoreNotification(
+  context: AppContext,
+  store: Store,
+  notification: StoreNotification,
+): Promise<void> {
+  const purchaseId = await callStore(context, store, (verifier) =>
+    verifier.verifyNotification(notification),
+  );
+  if (purchaseId !== null) {
+    await refreshSubscription(context, { store, purchaseId });
+  }
+}
+
+/** Asks the stores about renewable subscriptions that passed their expiry without a notification. */
+export async function recheckDueSubscriptions(context: AppContext): Promise<void> {
+  const now = context.clock.getDate();
+  const keys = await claimDueSubscriptions(context.pool, {
+    now,
+    retryAt: addMinutes(now, RECHECK_INTERVAL_MINUTES),
+    maxCount: RECHECK_BATCH_SIZE,
+  });
+  await Promise.all(
+    keys.map((key) =>
+      refreshSubscription(context, key).catch((error: unknown) => {
+        context.logger.warn({ err: error, store: key.store }, 'Subscription recheck failed');
+      }),
+    ),
+  );
+}
