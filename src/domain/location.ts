@@ -16,6 +16,19 @@ export interface LocationPermission {
   isPrecise: boolean;
 }
 
-export function isLocationGranted({ status }: LocationPermission): boolean {
-  return status === 'foreground' || status === 'always';
+export function isLocationGranted(
+  { status }: LocationPermission,
+  scope: PermissionScope = 'foreground',
+): boolean {
+  return status === scope || status === 'always';
+}
+
+export type PermissionScope = 'foreground' | 'always';
+
+/** `stride` samples often enough to trace a route; `continuous` saves power. */
+export type TrackingMode = 'stride' | 'continuous';
+
+/** Also false for a fix from the future, which remains after the device clock is set back. */
+export function isFixRecent(fix: LocationFix | null, time: number, maxAgeMs: number): boolean {
+  return fix !== null && Math.abs(time - fix.time) <= maxAgeMs;
 }

@@ -47,3 +47,54 @@ const LEVEL_RANKS: Record<SharingLevel, number> = { off: 0, approximate: 1, prec
 export function isLevelHigher(level: SharingLevel, otherLevel: SharingLevel): boolean {
   return LEVEL_RANKS[level] > LEVEL_RANKS[otherLevel];
 }
+
+/** Limits that end all location sharing. */
+export const NO_LOCATION_SHARING = {
+  strideLevel: 'off',
+  liveRoute: false,
+  continuousLevel: 'off',
+} as const satisfies Partial<Consent>;
+
+/** The one consent, stride or continuous, under which points are published. */
+export interface Grant {
+  mode: SharingMode;
+  level: SharedLevel;
+}
+
+export function getGrant({ strideLevel, continuousLevel }: Consent): Grant | null {
+  if (strideLevel !== 'off') return { mode: 'stride', level: strideLevel };
+  return continuousLevel === 'off' ? null : { mode: 'continuous', level: continuousLevel };
+}
+
+export function requiresPlus({ strideLevel, continuousLevel = 'off' }: Partial<Consent>): boolean {
+  return strideLevel === 'precise' || continuousLevel !== 'off';
+}
+
+/** Returns the entries of `limits` that `consent` exceeds, or null if it exceeds none. */
+export function findExceededLimits(
+  consent: Consent,
+  limits: Partial<Consent>,
+): Partial<Consent> | null {
+  const { strideLevel, continuousLevel, liveRoute, shareSteps, isPaused } = {
+    ...consent,
+    ...limits,
+  };
+  const exceededLimits = {
+    ...(isLevelHigher(consent.strideLevel, strideLevel) && { strideLevel }),
+    ...(isLevelHigher(consent.continuousLevel, continuousLevel) && { continuousLevel }),
+    ...(consent.liveRoute && !liveRoute && { liveRoute }),
+    ...(consent.shareSteps && !shareSteps && { shareSteps }),
+    ...(getGrant(consent) && !consent.isPaused && isPaused && { isPaused }),
+  };
+  return Object.keys(exceededLimits).length > 0 ? exceededLimits : null;
+}
+
+/** Lowers `consent` to `limits`. No value of `limits` can make it share more. */
+export function limitConsent(consent: Consent, limits: Partial<Consent>): Consent {
+  const limited = { ...consent, ...findExceededLimits(consent, limits) };
+  return {
+    ...limited,
+    liveRoute: limited.liveRoute && limited.strideLevel !== 'off',
+    isPaused: limited.isPaused && getGrant(limited) !== null,
+  };
+}

@@ -1,7 +1,6 @@
 import type { SharingLevel } from './sharing';
 
 export type StrideOutcome = 'arrived' | 'ended' | 'stopped';
-export type StrideState = 'active' | 'paused' | StrideOutcome;
 
 /** A stopwatch that holds instants, so it keeps running while the process does not. */
 export interface StrideTimer {

@@ -1,0 +1,110 @@
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { AppState, Linking, Platform } from 'react-native';
+import type { LocationFix, LocationPermission, TrackingMode } from '../../domain/location';
+import type { LocationProvider } from './LocationProvider';
+
+export const LOCATION_TASK_NAME = 'alongside-location';
+
+const COMMON_OPTIONS = {
+  // A distance filter or an automatic pause would silence a walker who stands still.
+  distanceInterval: 0,
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+};
+
+// iOS ignores `timeInterval`. `deferredUpdatesInterval` batches background updates on both systems.
+const TASK_OPTIONS: Record<TrackingMode, Location.LocationTaskOptions> = {
+  stride: {
+    ...COMMON_OPTIONS,
+    accuracy: Location.Accuracy.Highest,
+    activityType: Location.ActivityType.Fitness,
+    timeInterval: 2_000,
+    deferredUpdatesInterval: 5_000,
+    foregroundService: {
+      notificationTitle: 'Walk in progress',
+      notificationBody: 'Alongside is using your location. Tap to see what you’re sharing.',
+    },
+  },
+  continuous: {
+    ...COMMON_OPTIONS,
+    accuracy: Location.Accuracy.Balanced,
+    timeInterval: 60_000,
+    deferredUpdatesInterval: 30_000,
+    foregroundService: {
+      notificationTitle: 'Continuous sharing is on',
+      notificationBody: 'Your partner can see where you are. Tap to change this.',
+    },
+  },
+};
+
+function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    // iOS reports fractional milliseconds.
+    time: Math.round(timestamp),
+  };
+}
+
+async function getPermission(): Promise<LocationPermission> {
+  const foreground = await Location.getForegroundPermissionsAsync();
+  if (!foreground.granted) {
+    const isDenied = foreground.status === Location.PermissionStatus.DENIED;
+    const status = isDenied ? 'denied' : 'undetermined';
+    return { status, canAskAgain: foreground.canAskAgain, isPrecise: false };
+  }
+  const background = await Location.getBackgroundPermissionsAsync();
+  return {
+    status: background.granted ? 'always' : 'foreground',
+    canAskAgain: background.canAskAgain,
+    isPrecise: foreground.ios?.accuracy === 'full' || foreground.android?.accuracy === 'fine',
+  };
+}
+
+export const expoLocationProvider: LocationProvider = {
+  getPermission,
+
+  async requestPermission(scope) {
+    // Both systems grant background access only on top of foreground access.
+    const foreground = await Location.requestForegroundPermissionsAsync();
+    if (foreground.granted && scope === 'always') {
+      await Location.requestBackgroundPermissionsAsync();
+    }
+    return getPermission();
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  setFixHandler(handler) {
+    // iOS runs the task with an error and no data when it cannot determine the position.
+    defineTask<{ locations?: Location.LocationObject[] } | null>(LOCATION_TASK_NAME, ({ data }) =>
+      handler((data?.locations ?? []).map(convertToFix)),
+    );
+  },
+
+  async startUpdates(mode) {
+    // Android rejects a foreground service started from the background, and iOS rejects any start
+    // while Location Services are off. A task that is already registered continues in both cases.
+    const canStart =
+      Platform.OS === 'android'
+        ? AppState.currentState === 'active'
+        : await Location.hasServicesEnabledAsync();
+    if (canStart) await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS[mode]);
+  },
+
+  async stopUpdates() {
+    // Stopping an unregistered task rejects.
+    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+    }
+  },
+
+  // The request rejects without permission, with Location Services off, and without a signal.
+  getCurrentFix: () =>
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: false,
+    }).then(convertToFix, () => null),
+};
