@@ -26,10 +26,10 @@ interface LayoutProps {
 }
 
 const PADDING = 14;
-const MIN_MEDIUM_WIDTH = 250;
+const MIN_MEDIUM_SIZE = { width: 290, height: 132 };
 /** What the small layout needs beside and below its rings, and the medium layout beside them. */
-const SMALL_TEXT_SIZE = { width: 66, height: 64 };
-const MEDIUM_TEXT_WIDTH = 160;
+const SMALL_TEXT_SIZE = { width: 74, height: 66 };
+const MEDIUM_TEXT_WIDTH = 176;
 const MIN_SMALL_RINGS_SIZE = 24;
 /** Smaller rings have no room for the date in their centre. */
 const MIN_MEDIUM_RINGS_SIZE = 104;
@@ -123,7 +123,7 @@ interface AndroidWidgetProps {
 }
 
 function AndroidWidget({ entry, size, palette }: AndroidWidgetProps): JSX.Element {
-  const isSmall = size.width < MIN_MEDIUM_WIDTH;
+  const isSmall = size.width < MIN_MEDIUM_SIZE.width || size.height < MIN_MEDIUM_SIZE.height;
   const hasProgress = entry !== undefined && !entry.isLocked;
   const notice = entry ? widgetResources.lockedNotice : SETUP_NOTICE;
   const ProgressLayout = isSmall ? SmallLayout : MediumLayout;

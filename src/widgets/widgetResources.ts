@@ -46,6 +46,6 @@ export const widgetResources: WidgetResources = {
   light: createPalette(lightColors, lightTones),
   dark: createPalette(darkColors, darkTones),
   homeUrl: 'alongside://home',
-  lockedNotice: { title: 'Part of Plus', message: 'Open Alongside to see your steps here.' },
+  lockedNotice: { title: 'Part of Plus', message: 'Open Alongside to unlock widgets.' },
   logoFractions: { own: 0.78, partner: 0.62 },
 };
