@@ -31,12 +31,6 @@ export interface DayRecord extends DayProgress {
   revision: number;
 }
 
-export interface StepReading {
-  steps: number | null;
-  installationId: string;
-  source: CountSource;
-}
-
 export function isGoalMet({ steps, goal }: Pick<DayProgress, 'steps' | 'goal'>): boolean {
   return steps !== null && steps >= goal;
 }
@@ -81,8 +75,8 @@ function discardFutureDays(days: readonly DayRecord[], now: number): DayRecord[]
 }
 
 /**
- * Returns contiguous days whose last element is the current day. New days take `goal`. An empty
- * history starts `REREAD_DAY_COUNT` days back, so that the first read fills the current week.
+ * Returns contiguous days that end with the current day. That day and new days take `goal`. An
+ * empty history starts `REREAD_DAY_COUNT` days back, so that the first read fills the current week.
  */
 export function rollOverDays(
   days: readonly DayRecord[],
@@ -94,11 +88,11 @@ export function rollOverDays(
   let day =
     result.pop() ??
     createDay(addDaysToDate(timeZone.getDate(now), 1 - REREAD_DAY_COUNT), goal, timeZone);
-  result.push(day);
   while (day.endsAt <= now) {
-    day = createDay(addDaysToDate(day.date, 1), goal, timeZone, day.endsAt);
     result.push(day);
+    day = createDay(addDaysToDate(day.date, 1), goal, timeZone, day.endsAt);
   }
+  result.push(day.goal === goal ? day : { ...day, goal, revision: 0 });
   return result;
 }
 

@@ -1,11 +1,95 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { localDataErased, pairingEnded, signedIn } from '../events';
 import type { SlicePersistence } from '../persistence';
 
-export type PairingState = object;
+export interface Pairing {
+  id: string;
+  /** `invited`: nobody has entered the code. `confirming`: at least one confirmation is missing. */
+  status: 'invited' | 'confirming' | 'active';
+  /** Known only on the phone that created the invite. */
+  inviteCode: string | null;
+  /** `null` once active. */
+  expiresAt: number | null;
+  partnerName: string | null;
+  hasConfirmed: boolean;
+  hasPartnerConfirmed: boolean;
+}
 
-const initialState: PairingState = {};
+/** How the last pairing ended, if the user did not end it. */
+export interface PairingOutcome {
+  reason: 'expired' | 'declined' | 'ended';
+  partnerName: string | null;
+}
 
-const slice = createSlice({ name: 'pairing', initialState, reducers: {} });
+export interface PairingState {
+  current: Pairing | null;
+  /** Whether the server has reported the pairing since sign-in. */
+  isLoaded: boolean;
+  /** The server keeps reporting this pairing until the queued request to end it is delivered. */
+  endedPairingId: string | null;
+  outcome: PairingOutcome | null;
+}
 
+const initialState: PairingState = {
+  current: null,
+  isLoaded: false,
+  endedPairingId: null,
+  outcome: null,
+};
+
+const slice = createSlice({
+  name: 'pairing',
+  initialState,
+  reducers: {
+    pairingReceived(state, { payload: pairing }: PayloadAction<Pairing | null>) {
+      const previous = state.current?.id === pairing?.id ? state.current : null;
+      state.isLoaded = true;
+      if (!pairing || pairing.id === state.endedPairingId) {
+        state.current = null;
+        return;
+      }
+      // The response to the user's confirmation can arrive after the news of the activation.
+      if (previous?.status === 'active' && pairing.status !== 'active') return;
+      state.current = {
+        ...pairing,
+        inviteCode: pairing.inviteCode ?? previous?.inviteCode ?? null,
+      };
+      state.outcome = null;
+    },
+    pairingLeft(state, action: PayloadAction<string>) {
+      state.current = null;
+      state.endedPairingId = action.payload;
+    },
+    pairingEndRejected(state) {
+      state.endedPairingId = null;
+    },
+    pairingLost(state, action: PayloadAction<PairingOutcome>) {
+      state.outcome = action.payload;
+    },
+    pairingOutcomeDismissed(state) {
+      state.outcome = null;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(pairingEnded, (state) => {
+        state.current = null;
+      })
+      .addCase(signedIn, (state, { payload }) =>
+        payload.accountId === payload.previousAccountId
+          ? { ...state, isLoaded: false }
+          : initialState,
+      )
+      .addCase(localDataErased, () => initialState);
+  },
+});
+
+export const {
+  pairingReceived,
+  pairingLeft,
+  pairingEndRejected,
+  pairingLost,
+  pairingOutcomeDismissed,
+} = slice.actions;
 export const pairingReducer = slice.reducer;
 export const pairingPersistence: SlicePersistence<PairingState> = { version: 1, migrations: {} };

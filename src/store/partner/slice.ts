@@ -1,11 +1,83 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { parseDay } from '../../api/days';
+import type { ApiSchemas } from '../../api/types';
+import type { IsoDate } from '../../domain/dates';
+import type { DayProgress } from '../../domain/days';
+import type { Streak } from '../../domain/streaks';
+import { realtimeMessageReceived } from '../connection/slice';
+import { localDataErased, pairingEnded, sessionEnded, signedIn } from '../events';
 import type { SlicePersistence } from '../persistence';
 
-export type PartnerState = object;
+export interface Partner {
+  pairingId: string;
+  displayName: string;
+  areStepsHidden: boolean;
+  /** The latest days since the pairing began, oldest first. Empty while steps are hidden. */
+  days: DayProgress[];
+  /** When the partner's phone last uploaded steps, by this phone's clock. */
+  stepsUpdatedAt: number | null;
+  personalStreak: Streak | null;
+  /** `null` while either person hides steps. */
+  coupleStreak: Streak | null;
+}
 
-const initialState: PartnerState = {};
+export interface PartnerState {
+  current: Partner | null;
+  /** Older days that Insights has loaded. */
+  loadedDays: Record<IsoDate, DayProgress>;
+  /** Counts socket updates, to detect a response that one of them has overtaken. */
+  messageCount: number;
+}
 
-const slice = createSlice({ name: 'partner', initialState, reducers: {} });
+const initialState: PartnerState = { current: null, loadedDays: {}, messageCount: 0 };
 
+const slice = createSlice({
+  name: 'partner',
+  initialState,
+  reducers: {
+    // The location is left to the partnerLocation slice, which is never persisted.
+    partnerReceived(
+      state,
+      action: PayloadAction<{ view: ApiSchemas['Partner']; receivedAt: number }>,
+    ) {
+      const {
+        view: { pairingId, displayName, steps, coupleStreak },
+        receivedAt,
+      } = action.payload;
+      const ageMs = steps?.ageMs ?? null;
+      state.current = {
+        pairingId,
+        displayName,
+        areStepsHidden: steps === null,
+        days: steps?.days.map(parseDay) ?? [],
+        stepsUpdatedAt: ageMs === null ? null : receivedAt - ageMs,
+        personalStreak: steps?.streak ?? null,
+        coupleStreak,
+      };
+      if (steps === null) state.loadedDays = {};
+    },
+    partnerDaysLoaded(state, action: PayloadAction<{ pairingId: string; days: DayProgress[] }>) {
+      if (state.current?.pairingId !== action.payload.pairingId || state.current.areStepsHidden)
+        return;
+      for (const day of action.payload.days) state.loadedDays[day.date] = day;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(realtimeMessageReceived, (state, { payload: { type } }) => {
+        if (type === 'partner' || type === 'partnerLocation') state.messageCount += 1;
+      })
+      .addMatcher(
+        isAnyOf(pairingEnded, sessionEnded, signedIn, localDataErased),
+        () => initialState,
+      );
+  },
+});
+
+export const { partnerReceived, partnerDaysLoaded } = slice.actions;
 export const partnerReducer = slice.reducer;
-export const partnerPersistence: SlicePersistence<PartnerState> = { version: 1, migrations: {} };
+export const partnerPersistence: SlicePersistence<PartnerState> = {
+  version: 1,
+  migrations: {},
+  excludedFields: ['loadedDays', 'messageCount'],
+};

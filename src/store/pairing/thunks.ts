@@ -1,0 +1,129 @@
+import { ApiError, ignoreApiError, NO_RESPONSE } from '../../api/ApiError';
+import type { ApiRequest, ApiSchemas } from '../../api/types';
+import { callApi } from '../connection/callApi';
+import { createSerialThunk } from '../createSerialThunk';
+import { pairingEnded } from '../events';
+import { selectPendingDowngrades } from '../outbox/selectors';
+import { enqueueRequest, flushOutbox } from '../outbox/thunks';
+import type { AppThunk } from '../types';
+import { selectPairing } from './selectors';
+import {
+  pairingLeft,
+  pairingLost,
+  pairingReceived,
+  type Pairing,
+  type PairingOutcome,
+} from './slice';
+
+export const END_PAIRING_KIND = 'endPairing';
+/** The local `expiresAt` trails the server's by the duration of the response. */
+const EXPIRY_TOLERANCE_MS = 10_000;
+
+type PairingRequest = ApiRequest<
+  'POST /pairings' | 'POST /pairings/join' | 'POST /pairings/{id}/confirm'
+>;
+
+function parsePairing(view: ApiSchemas['Pairing'], now: number): Pairing {
+  return {
+    id: view.id,
+    status: view.status === 'active' ? 'active' : view.partnerName ? 'confirming' : 'invited',
+    inviteCode: view.inviteCode,
+    expiresAt: view.expiresInMs === null ? null : now + view.expiresInMs,
+    partnerName: view.partnerName,
+    hasConfirmed: view.hasConfirmed,
+    hasPartnerConfirmed: view.hasPartnerConfirmed,
+  };
+}
+
+function getLossReason({ expiresAt, status }: Pairing, now: number): PairingOutcome['reason'] {
+  if (expiresAt === null) return 'ended';
+  return status === 'invited' || now >= expiresAt - EXPIRY_TOLERANCE_MS ? 'expired' : 'declined';
+}
+
+function receivePairing(view: ApiSchemas['Pairing'] | null): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const now = clock.getTime();
+    const previous = selectPairing(getState());
+    if (previous?.status === 'active' && previous.id !== view?.id) {
+      dispatch(pairingEnded({ pairingId: previous.id }));
+    }
+    if (previous && !view) {
+      dispatch(
+        pairingLost({ reason: getLossReason(previous, now), partnerName: previous.partnerName }),
+      );
+    }
+    dispatch(pairingReceived(view && parsePairing(view, now)));
+  };
+}
+
+/** Keeps the stored pairing if the request fails. */
+export const fetchPairing: () => AppThunk<Promise<void>> = createSerialThunk(
+  async (dispatch, getState) => {
+    const pairingBeforeRequest = selectPairing(getState());
+    const response = await dispatch(callApi({ route: 'GET /pairings/current' })).catch(
+      ignoreApiError,
+    );
+    if (!response) return;
+    if (selectPairing(getState()) === pairingBeforeRequest) {
+      dispatch(receivePairing(response.pairing));
+    } else {
+      // A change made during the request can be newer than the response.
+      void dispatch(fetchPairing());
+    }
+  },
+);
+
+function sendPairingRequest(request: PairingRequest): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectPendingDowngrades(getState()).length > 0) await dispatch(flushOutbox());
+    if (selectPendingDowngrades(getState()).length > 0) {
+      throw new ApiError({
+        code: NO_RESPONSE,
+        message: `${request.route} waits for a pending consent downgrade`,
+      });
+    }
+    dispatch(receivePairing(await dispatch(callApi(request))));
+  };
+}
+
+export function createInvite(): AppThunk<Promise<void>> {
+  return sendPairingRequest({ route: 'POST /pairings' });
+}
+
+export function joinPairing(code: string): AppThunk<Promise<void>> {
+  return sendPairingRequest({ route: 'POST /pairings/join', body: { code } });
+}
+
+export function confirmPairing(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock }) => {
+    const pairing = selectPairing(getState());
+    if (!pairing) return;
+    const body = { utcOffsetMinutes: -new Date(clock.getTime()).getTimezoneOffset() };
+    await dispatch(
+      sendPairingRequest({
+        route: 'POST /pairings/{id}/confirm',
+        params: { id: pairing.id },
+        body,
+      }),
+    );
+  };
+}
+
+/** Cancels an invite, declines a request or ends the active pairing. Works offline. */
+export function endPairing(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const pairing = selectPairing(getState());
+    if (!pairing) return;
+    const delivery = dispatch(
+      enqueueRequest({
+        kind: END_PAIRING_KIND,
+        priority: 'downgrade',
+        request: { route: 'DELETE /pairings/{id}', params: { id: pairing.id } },
+        rejectionMessage: null,
+      }),
+    );
+    if (pairing.status === 'active') dispatch(pairingEnded({ pairingId: pairing.id }));
+    dispatch(pairingLeft(pairing.id));
+    await delivery;
+  };
+}

@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { DayProgress } from '../../domain/days';
+import { selectCurrentTime } from '../clock/slice';
+import { selectPairing } from '../pairing/selectors';
+import type { RootState } from '../types';
+import type { Partner } from './slice';
+
+/** Non-null exactly while a pairing is active. It has no days until the first view arrives. */
+export const selectPartner = createSelector(
+  [selectPairing, (state: RootState) => state.partner.current],
+  (pairing, partner): Partner | null => {
+    if (pairing?.status !== 'active') return null;
+    if (partner?.pairingId === pairing.id) return partner;
+    return {
+      pairingId: pairing.id,
+      displayName: pairing.partnerName ?? '',
+      areStepsHidden: false,
+      days: [],
+      stepsUpdatedAt: null,
+      personalStreak: null,
+      coupleStreak: { current: 0, best: 0 },
+    };
+  },
+);
+
+/** Returns the day that is running for the partner, whose date can differ from the user's. */
+export function selectPartnerToday(state: RootState): DayProgress | null {
+  const lastDay = selectPartner(state)?.days.at(-1);
+  return lastDay && lastDay.endsAt > selectCurrentTime(state) ? lastDay : null;
+}
+
+/** Returns every known day of the partner, in no particular order. */
+export const selectPartnerDays = createSelector(
+  [selectPartner, (state: RootState) => state.partner.loadedDays],
+  (partner, loadedDays): DayProgress[] =>
+    partner
+      ? Object.values({
+          ...loadedDays,
+          ...Object.fromEntries(partner.days.map((day) => [day.date, day])),
+        })
+      : [],
+);

@@ -1,0 +1,45 @@
+import { ignoreApiError } from '../../api/ApiError';
+import { parseDay } from '../../api/days';
+import type { ApiSchemas } from '../../api/types';
+import type { DateRange } from '../../domain/dates';
+import { callApi } from '../connection/callApi';
+import { createSerialThunk } from '../createSerialThunk';
+import { selectActivePairingId } from '../pairing/selectors';
+import { fetchPairing } from '../pairing/thunks';
+import type { AppThunk } from '../types';
+import { partnerDaysLoaded, partnerReceived } from './slice';
+
+/** Ignores the view of a pairing that this phone has ended or does not know yet. */
+export function receivePartner(view: ApiSchemas['Partner'] | null): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    if (view?.pairingId !== selectActivePairingId(getState())) return;
+    dispatch(partnerReceived({ view, receivedAt: clock.getTime() }));
+  };
+}
+
+/** Keeps the stored view if the request fails. */
+export const fetchPartner: () => AppThunk<Promise<void>> = createSerialThunk(
+  async (dispatch, getState) => {
+    if (selectActivePairingId(getState()) === null) return;
+    const { messageCount } = getState().partner;
+    const response = await dispatch(callApi({ route: 'GET /partner' })).catch(ignoreApiError);
+    if (!response) return;
+    if (response.partner?.pairingId !== selectActivePairingId(getState())) {
+      await dispatch(fetchPairing());
+    } else if (getState().partner.messageCount === messageCount) {
+      dispatch(receivePartner(response.partner));
+    } else {
+      // A socket message that arrived during the request, such as a revoke, can be newer.
+      void dispatch(fetchPartner());
+    }
+  },
+);
+
+export function fetchPartnerDays(range: DateRange): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const pairingId = selectActivePairingId(getState());
+    if (pairingId === null) return;
+    const { days } = await dispatch(callApi({ route: 'GET /partner/steps', query: range }));
+    dispatch(partnerDaysLoaded({ pairingId, days: days.map(parseDay) }));
+  };
+}

@@ -1,0 +1,81 @@
+import { ApiError, NO_RESPONSE } from '../../api/ApiError';
+import type { ApiRequest, ApiResponse } from '../../api/types';
+import { callPublicApi } from '../connection/callApi';
+import { sessionEnded, signedIn } from '../events';
+import { SIGN_OUT_KIND } from '../outbox/slice';
+import { enqueueRequest, flushOutbox } from '../outbox/thunks';
+import { fetchPairing } from '../pairing/thunks';
+import { mergeAccountProfile } from '../profile/thunks';
+import { mergeAccountHistory } from '../steps/history';
+import type { AppThunk } from '../types';
+import { selectAccountId, selectIsSignedIn, selectIsSignOutPending } from './selectors';
+import { addressReceived } from './slice';
+import { saveToken } from './token';
+
+export type SignInAddress = ApiRequest<'POST /auth/email' | 'POST /auth/phone'>['body'];
+export type SignInCredentials = ApiRequest<'POST /auth/verify'>['body'];
+
+export function fetchSignInMethods(): AppThunk<Promise<ApiResponse<'GET /auth/methods'>>> {
+  return callPublicApi({ route: 'GET /auth/methods' });
+}
+
+export function requestSignInCode(address: SignInAddress): AppThunk<Promise<unknown>> {
+  return 'email' in address
+    ? callPublicApi({ route: 'POST /auth/email', body: address })
+    : callPublicApi({ route: 'POST /auth/phone', body: address });
+}
+
+/** Resolves once the goals, the history and the pairing are restored, or their requests failed. */
+export function completeSignIn({
+  token,
+  account,
+}: ApiResponse<'POST /auth/verify'>): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(saveToken(token));
+    dispatch(signedIn({ accountId: account.id, previousAccountId: selectAccountId(getState()) }));
+    dispatch(addressReceived(account.email ?? account.phoneNumber));
+    dispatch(mergeAccountProfile(account));
+    await Promise.all([dispatch(fetchPairing()), dispatch(mergeAccountHistory())]);
+  };
+}
+
+/** Signs in with a code or a link token. A link never replaces a session that is signed in. */
+export function verifySignIn(credentials: SignInCredentials): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectIsSignedIn(getState())) return;
+    // A new token would replace the one that the pending downgrades need.
+    await dispatch(flushOutbox());
+    if (selectIsSignOutPending(getState())) {
+      throw new ApiError({ code: NO_RESPONSE, message: 'The previous sign-out is unconfirmed' });
+    }
+    const response = await dispatch(
+      callPublicApi({ route: 'POST /auth/verify', body: credentials }),
+    );
+    await dispatch(completeSignIn(response));
+  };
+}
+
+/** Takes effect on the phone at once. The promise resolves after the first attempt to send it. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!selectIsSignedIn(getState())) return;
+    dispatch(sessionEnded({ reason: 'signOut' }));
+    dispatch(enqueueSignOut());
+    await dispatch(flushOutbox());
+  };
+}
+
+/** The request has normal priority so that it follows the downgrades, which need the session. */
+export function enqueueSignOut(): AppThunk {
+  return (dispatch) => {
+    void dispatch(
+      enqueueRequest({
+        kind: SIGN_OUT_KIND,
+        key: SIGN_OUT_KIND,
+        priority: 'normal',
+        request: { route: 'DELETE /auth/session' },
+        rejectionMessage: null,
+      }),
+    );
+  };
+}

@@ -1,0 +1,95 @@
+import { ignoreApiError } from '../../api/ApiError';
+import { parseDay } from '../../api/days';
+import type { ApiResponse } from '../../api/types';
+import type { DayRecord } from '../../domain/days';
+import { mergeDays } from '../../domain/mergeDays';
+import { deviceTimeZone } from '../../domain/timeZone';
+import { callApi } from '../connection/callApi';
+import { createSerialThunk } from '../createSerialThunk';
+import { selectProfile } from '../profile/selectors';
+import { selectAccountId, selectIsSignedIn } from '../session/selectors';
+import type { AppThunk, RootState } from '../types';
+import { selectDays } from './selectors';
+import {
+  allDaysChanged,
+  daysOwnerChanged,
+  earlierStepsFound,
+  findMaxRevision,
+  historyMerged,
+} from './slice';
+import { refreshSteps, updateToday } from './thunks';
+import { assignRevisions, enqueueStepUpload } from './upload';
+
+export function selectNeedsHistoryMerge(state: RootState): boolean {
+  return selectIsSignedIn(state) && state.steps.uploadedRevision === null;
+}
+
+/** Lets the day of an account switch continue from the count that the account already had. */
+function recordEarlierSteps(accountDays: DayRecord[]): AppThunk {
+  return (dispatch, getState) => {
+    const { accountSwitch, installationId } = getState().steps;
+    const day = accountSwitch && accountDays.find(({ endsAt }) => endsAt > accountSwitch.time);
+    if (day?.steps && day.installationId !== installationId) dispatch(earlierStepsFound(day.steps));
+  };
+}
+
+/** Sets the days of the previous account aside, and restores those of the current account. */
+export function switchDaysOwner(): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const state = getState();
+    const accountId = selectAccountId(state);
+    const previousAccountId = state.steps.accountId;
+    if (accountId === null || previousAccountId === null || accountId === previousAccountId) return;
+    const days = state.stepHistory.daysByInactiveAccount[accountId] ?? [];
+    const previousDays = selectDays(state);
+    dispatch(
+      daysOwnerChanged({ accountId, days, previousAccountId, previousDays, time: clock.getTime() }),
+    );
+    dispatch(recordEarlierSteps(days));
+  };
+}
+
+function downloadDays(): AppThunk<Promise<DayRecord[]>> {
+  return async (dispatch) => {
+    const days: DayRecord[] = [];
+    let cursor: string | null | undefined;
+    while (cursor !== null) {
+      const page: ApiResponse<'GET /steps'> = await dispatch(
+        callApi({ route: 'GET /steps', query: { before: cursor } }),
+      );
+      days.push(...page.days.map(parseDay));
+      cursor = page.nextBefore;
+    }
+    return days.reverse();
+  };
+}
+
+/** Merges the account's history into the phone's once per sign-in. Uploads wait for it. */
+export const mergeAccountHistory = createSerialThunk(async (dispatch, getState) => {
+  if (!selectNeedsHistoryMerge(getState())) return;
+  const accountDays = await dispatch(downloadDays()).catch(ignoreApiError);
+  if (!accountDays) return;
+
+  const state = getState();
+  const days = mergeDays(
+    selectDays(state),
+    accountDays,
+    selectProfile(state).dailyGoal,
+    deviceTimeZone,
+  );
+  const uploadedRevision = findMaxRevision(accountDays, state.steps.lastRevision);
+  dispatch(allDaysChanged(assignRevisions(days, uploadedRevision)));
+  dispatch(historyMerged(uploadedRevision));
+  dispatch(recordEarlierSteps(accountDays));
+  dispatch(updateToday());
+  dispatch(enqueueStepUpload());
+  await dispatch(refreshSteps());
+});
+
+/** Brings the days up to date for a background task. The caller then flushes the outbox. */
+export function syncSteps(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(refreshSteps());
+    await dispatch(mergeAccountHistory());
+  };
+}
