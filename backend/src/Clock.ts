@@ -1,0 +1,5 @@
+export interface Clock {
+  getDate(): Date;
+}
+
+export const systemClock: Clock = { getDate: () => new Date() };

@@ -1,0 +1,23 @@
+import type { AppContext } from '../AppContext.js';
+import { endCurrentSession } from '../auth/sessions.js';
+import { runTransaction } from '../database/transaction.js';
+import { cancelPendingPairings, deactivatePairing } from '../pairings/lifecycle.js';
+import { findMembership } from '../pairings/queries.js';
+import { deleteAccountRows, lockRequester } from './queries.js';
+
+export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
+  await runTransaction(context.pool, async (client) => {
+    await lockRequester(client, userId, (await findMembership(client, userId))?.partnerId);
+    // The pairing may have changed while the locks were awaited.
+    const membership = await findMembership(client, userId);
+    if (membership) {
+      await deactivatePairing(context, client, membership.pairingId, [
+        userId,
+        membership.partnerId,
+      ]);
+    }
+    await cancelPendingPairings(context, client, userId);
+    await endCurrentSession(context, client, userId);
+    await deleteAccountRows(client, userId);
+  });
+}

@@ -1,0 +1,17 @@
+import type { PushData, PushToken } from './schemas.js';
+
+export const PUSH_TIMEOUT_MS = 5000;
+
+export interface PushMessage extends PushToken {
+  title: string;
+  body: string;
+  data: PushData;
+}
+
+/** `invalidToken` means that the push service will never accept the token again. */
+export type PushResult = 'sent' | 'invalidToken';
+
+export interface PushSender {
+  /** Rejects on a timeout, and on any refusal that is not about the token. */
+  send(message: PushMessage): Promise<PushResult>;
+}
