@@ -7,7 +7,7 @@ export const REREAD_DAY_COUNT = 7;
 export const MAX_READ_DAY_COUNT = 30;
 
 /** The server refuses a higher count. */
-export const MAX_DAILY_STEPS = 500_000;
+export const MAX_DAILY_STEPS = 1_000_000;
 
 export type CountSource = 'health' | 'pedometer';
 

@@ -5,19 +5,19 @@ import type { SlicePersistence } from '../persistence';
 export interface Pairing {
   id: string;
   /** `invited`: nobody has entered the code. `confirming`: at least one confirmation is missing. */
-  status: 'invited' | 'confirming' | 'active';
-  /** Known only on the phone that created the invite. */
+  status: 'invited' | 'confirming' | 'expired' | 'active';
+  /** `null` once somebody has joined. */
   inviteCode: string | null;
-  /** `null` once active. */
+  /** `null` once active or expired. */
   expiresAt: number | null;
   partnerName: string | null;
-  hasConfirmed: boolean;
-  hasPartnerConfirmed: boolean;
+  isConfirmedBySelf: boolean;
+  isConfirmedByPartner: boolean;
 }
 
 /** How the last pairing ended, if the user did not end it. */
 export interface PairingOutcome {
-  reason: 'expired' | 'declined' | 'ended';
+  reason: 'declined' | 'ended';
   partnerName: string | null;
 }
 
@@ -50,10 +50,7 @@ const slice = createSlice({
       }
       // The response to the user's confirmation can arrive after the news of the activation.
       if (previous?.status === 'active' && pairing.status !== 'active') return;
-      state.current = {
-        ...pairing,
-        inviteCode: pairing.inviteCode ?? previous?.inviteCode ?? null,
-      };
+      state.current = pairing;
       state.outcome = null;
     },
     pairingLeft(state, action: PayloadAction<string>) {

@@ -7,52 +7,38 @@ import { selectPendingDowngrades } from '../outbox/selectors';
 import { enqueueRequest, flushOutbox } from '../outbox/thunks';
 import type { AppThunk } from '../types';
 import { selectPairing } from './selectors';
-import {
-  pairingLeft,
-  pairingLost,
-  pairingReceived,
-  type Pairing,
-  type PairingOutcome,
-} from './slice';
+import { pairingLeft, pairingLost, pairingReceived, type Pairing } from './slice';
 
 export const END_PAIRING_KIND = 'endPairing';
-/** The local `expiresAt` trails the server's by the duration of the response. */
-const EXPIRY_TOLERANCE_MS = 10_000;
 
 type PairingRequest = ApiRequest<
   'POST /pairings' | 'POST /pairings/join' | 'POST /pairings/{id}/confirm'
 >;
 
 function parsePairing(view: ApiSchemas['Pairing'], now: number): Pairing {
+  const pendingStatus = view.partnerName === null ? 'invited' : 'confirming';
   return {
     id: view.id,
-    status: view.status === 'active' ? 'active' : view.partnerName ? 'confirming' : 'invited',
+    status: view.status === 'pending' ? pendingStatus : view.status,
     inviteCode: view.inviteCode,
     expiresAt: view.expiresInMs === null ? null : now + view.expiresInMs,
     partnerName: view.partnerName,
-    hasConfirmed: view.hasConfirmed,
-    hasPartnerConfirmed: view.hasPartnerConfirmed,
+    isConfirmedBySelf: view.isConfirmedBySelf,
+    isConfirmedByPartner: view.isConfirmedByPartner,
   };
-}
-
-function getLossReason({ expiresAt, status }: Pairing, now: number): PairingOutcome['reason'] {
-  if (expiresAt === null) return 'ended';
-  return status === 'invited' || now >= expiresAt - EXPIRY_TOLERANCE_MS ? 'expired' : 'declined';
 }
 
 function receivePairing(view: ApiSchemas['Pairing'] | null): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const now = clock.getTime();
     const previous = selectPairing(getState());
     if (previous?.status === 'active' && previous.id !== view?.id) {
       dispatch(pairingEnded({ pairingId: previous.id }));
     }
-    if (previous && !view) {
-      dispatch(
-        pairingLost({ reason: getLossReason(previous, now), partnerName: previous.partnerName }),
-      );
+    if (previous?.partnerName && previous.status !== 'expired' && !view) {
+      const reason = previous.status === 'active' ? 'ended' : 'declined';
+      dispatch(pairingLost({ reason, partnerName: previous.partnerName }));
     }
-    dispatch(pairingReceived(view && parsePairing(view, now)));
+    dispatch(pairingReceived(view && parsePairing(view, clock.getTime())));
   };
 }
 
@@ -90,8 +76,8 @@ export function createInvite(): AppThunk<Promise<void>> {
   return sendPairingRequest({ route: 'POST /pairings' });
 }
 
-export function joinPairing(code: string): AppThunk<Promise<void>> {
-  return sendPairingRequest({ route: 'POST /pairings/join', body: { code } });
+export function joinPairing(inviteCode: string): AppThunk<Promise<void>> {
+  return sendPairingRequest({ route: 'POST /pairings/join', body: { inviteCode } });
 }
 
 export function confirmPairing(): AppThunk<Promise<void>> {

@@ -17,7 +17,6 @@ export const selectPartner = createSelector(
       areStepsHidden: false,
       days: [],
       stepsUpdatedAt: null,
-      personalStreak: null,
       coupleStreak: { current: 0, best: 0 },
     };
   },

@@ -16,7 +16,6 @@ export interface Partner {
   days: DayProgress[];
   /** When the partner's phone last uploaded steps, by this phone's clock. */
   stepsUpdatedAt: number | null;
-  personalStreak: Streak | null;
   /** `null` while either person hides steps. */
   coupleStreak: Streak | null;
 }
@@ -51,7 +50,6 @@ const slice = createSlice({
         areStepsHidden: steps === null,
         days: steps?.days.map(parseDay) ?? [],
         stepsUpdatedAt: ageMs === null ? null : receivedAt - ageMs,
-        personalStreak: steps?.streak ?? null,
         coupleStreak,
       };
       if (steps === null) state.loadedDays = {};

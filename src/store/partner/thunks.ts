@@ -1,4 +1,4 @@
-import { ignoreApiError } from '../../api/ApiError';
+import { ApiError } from '../../api/ApiError';
 import { parseDay } from '../../api/days';
 import type { ApiSchemas } from '../../api/types';
 import type { DateRange } from '../../domain/dates';
@@ -10,9 +10,9 @@ import type { AppThunk } from '../types';
 import { partnerDaysLoaded, partnerReceived } from './slice';
 
 /** Ignores the view of a pairing that this phone has ended or does not know yet. */
-export function receivePartner(view: ApiSchemas['Partner'] | null): AppThunk {
+export function receivePartner(view: ApiSchemas['Partner']): AppThunk {
   return (dispatch, getState, { clock }) => {
-    if (view?.pairingId !== selectActivePairingId(getState())) return;
+    if (view.pairingId !== selectActivePairingId(getState())) return;
     dispatch(partnerReceived({ view, receivedAt: clock.getTime() }));
   };
 }
@@ -20,17 +20,22 @@ export function receivePartner(view: ApiSchemas['Partner'] | null): AppThunk {
 /** Keeps the stored view if the request fails. */
 export const fetchPartner: () => AppThunk<Promise<void>> = createSerialThunk(
   async (dispatch, getState) => {
-    if (selectActivePairingId(getState()) === null) return;
+    const pairingId = selectActivePairingId(getState());
+    if (pairingId === null) return;
     const { messageCount } = getState().partner;
-    const response = await dispatch(callApi({ route: 'GET /partner' })).catch(ignoreApiError);
-    if (!response) return;
-    if (response.partner?.pairingId !== selectActivePairingId(getState())) {
-      await dispatch(fetchPairing());
-    } else if (getState().partner.messageCount === messageCount) {
-      dispatch(receivePartner(response.partner));
-    } else {
-      // A socket message that arrived during the request, such as a revoke, can be newer.
-      void dispatch(fetchPartner());
+    try {
+      const view = await dispatch(callApi({ route: 'GET /partner' }));
+      if (view.pairingId !== pairingId) {
+        await dispatch(fetchPairing());
+      } else if (getState().partner.messageCount === messageCount) {
+        dispatch(receivePartner(view));
+      } else {
+        // A socket message that arrived during the request, such as a revoke, can be newer.
+        void dispatch(fetchPartner());
+      }
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (error.code === 'not_paired') await dispatch(fetchPairing());
     }
   },
 );
@@ -39,7 +44,7 @@ export function fetchPartnerDays(range: DateRange): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const pairingId = selectActivePairingId(getState());
     if (pairingId === null) return;
-    const { days } = await dispatch(callApi({ route: 'GET /partner/steps', query: range }));
-    dispatch(partnerDaysLoaded({ pairingId, days: days.map(parseDay) }));
+    const { steps } = await dispatch(callApi({ route: 'GET /partner/steps', query: range }));
+    if (steps) dispatch(partnerDaysLoaded({ pairingId, days: steps.days.map(parseDay) }));
   };
 }

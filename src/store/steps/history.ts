@@ -1,6 +1,6 @@
 import { ignoreApiError } from '../../api/ApiError';
 import { parseDay } from '../../api/days';
-import type { ApiResponse } from '../../api/types';
+import type { IsoDate } from '../../domain/dates';
 import type { DayRecord } from '../../domain/days';
 import { mergeDays } from '../../domain/mergeDays';
 import { deviceTimeZone } from '../../domain/timeZone';
@@ -20,7 +20,9 @@ import {
 import { refreshSteps, updateToday } from './thunks';
 import { assignRevisions, enqueueStepUpload } from './upload';
 
-export function selectNeedsHistoryMerge(state: RootState): boolean {
+const PAGE_SIZE = 500;
+
+function selectNeedsHistoryMerge(state: RootState): boolean {
   return selectIsSignedIn(state) && state.steps.uploadedRevision === null;
 }
 
@@ -49,18 +51,13 @@ export function switchDaysOwner(): AppThunk {
   };
 }
 
-function downloadDays(): AppThunk<Promise<DayRecord[]>> {
+function downloadDays(from?: IsoDate): AppThunk<Promise<DayRecord[]>> {
   return async (dispatch) => {
-    const days: DayRecord[] = [];
-    let cursor: string | null | undefined;
-    while (cursor !== null) {
-      const page: ApiResponse<'GET /steps'> = await dispatch(
-        callApi({ route: 'GET /steps', query: { before: cursor } }),
-      );
-      days.push(...page.days.map(parseDay));
-      cursor = page.nextBefore;
-    }
-    return days.reverse();
+    const page = await dispatch(
+      callApi({ route: 'GET /steps', query: { from, limit: PAGE_SIZE } }),
+    );
+    const laterDays = page.nextFrom ? await dispatch(downloadDays(page.nextFrom)) : [];
+    return [...page.days.map(parseDay), ...laterDays];
   };
 }
 
