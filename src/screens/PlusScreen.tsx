@@ -1,6 +1,137 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Linking, useWindowDimensions } from 'react-native';
+import { ManageButton } from '../components/plus/ManageButton';
+import { PartnerSubscriptionCard } from '../components/plus/PartnerSubscriptionCard';
+import { PlanOptions } from '../components/plus/PlanOptions';
+import { PlusFeatureDetails, PlusFeatureGrid } from '../components/plus/PlusFeatures';
+import { PlusHeader } from '../components/plus/PlusHeader';
+import { PlusLinks } from '../components/plus/PlusLinks';
+import { isPurchaseOutcome, PurchaseNotice } from '../components/plus/PurchaseNotice';
+import { SubscribeButton } from '../components/plus/SubscribeButton';
+import { SubscriptionCard } from '../components/plus/SubscriptionCard';
+import { Button, ConfirmSheet, Screen, showToast, useIsCompact } from '../components/ui';
+import { useServices } from '../contexts/ServicesContext';
+import type { Plan } from '../domain/entitlement';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useSignedInDispatch } from '../hooks/useSignedInDispatch';
+import type { RootScreenProps } from '../navigation/types';
+import {
+  selectIsBillingBusy,
+  selectOffers,
+  selectPurchaseStatus,
+} from '../store/billing/selectors';
+import { purchaseStatusDismissed } from '../store/billing/slice';
+import { loadOffers, purchasePlan, restorePurchase } from '../store/billing/thunks';
+import { selectCurrentTime } from '../store/clock/slice';
+import { selectEntitlement } from '../store/entitlement/selectors';
+import { selectPartner } from '../store/partner/selectors';
 
-export function PlusScreen(): ReactElement {
-  return <View />;
+/** Above this text scale a pinned footer would leave no room for the content. */
+const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
+
+function showOpenError(): void {
+  showToast('That page couldn’t be opened. Please try again.', 'error');
+}
+
+export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElement {
+  const { billing, config } = useServices();
+  const dispatch = useAppDispatch();
+  const dispatchSignedIn = useSignedInDispatch();
+  const entitlement = useAppSelector(selectEntitlement);
+  const currentTime = useAppSelector(selectCurrentTime);
+  const partnerName = useAppSelector(selectPartner)?.displayName ?? null;
+  const offers = useAppSelector(selectOffers);
+  const status = useAppSelector(selectPurchaseStatus);
+  const isBusy = useAppSelector(selectIsBillingBusy);
+  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
+  const [selectedPlan, setSelectedPlan] = useState<Plan>('annual');
+  const [hasRequestedPlans, setHasRequestedPlans] = useState(false);
+
+  useEffect(() => {
+    void dispatch(loadOffers());
+    return () => void dispatch(purchaseStatusDismissed());
+  }, [dispatch]);
+
+  const subscription = entitlement?.source === 'own' ? entitlement : null;
+  const isInherited = entitlement?.source === 'partner';
+  const arePlansVisible = !subscription && (!isInherited || hasRequestedPlans);
+  const offer = offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0];
+  const plan = offer?.plan ?? selectedPlan;
+  const outcome = !subscription && isPurchaseOutcome(status) ? status : null;
+  const isFooterPinned = !isCompact && fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
+
+  function confirmPurchase(): void {
+    setHasRequestedPlans(true);
+    void dispatch(purchasePlan(plan, { isConfirmed: true }));
+  }
+
+  const footer = (
+    <>
+      {outcome && <PurchaseNotice outcome={outcome} />}
+      {arePlansVisible && (
+        <SubscribeButton
+          offer={offer}
+          store={billing.store}
+          status={status}
+          onPress={() => dispatchSignedIn(purchasePlan(plan))}
+        />
+      )}
+      {subscription && (
+        <ManageButton
+          subscriptionStore={subscription.store}
+          phoneStore={billing.store}
+          onPress={() => billing.showSubscriptionSettings().catch(showOpenError)}
+        />
+      )}
+      {isInherited && !arePlansVisible && (
+        <Button
+          label="See plans anyway"
+          variant="tinted"
+          tone="neutral"
+          onPress={() => setHasRequestedPlans(true)}
+        />
+      )}
+      <PlusLinks
+        onRestore={subscription ? undefined : () => dispatchSignedIn(restorePurchase())}
+        isRestoring={status === 'restoring'}
+        onOpenTerms={() => Linking.openURL(config.termsUrl).catch(showOpenError)}
+        onOpenPrivacy={() => Linking.openURL(config.privacyUrl).catch(showOpenError)}
+      />
+    </>
+  );
+
+  return (
+    <Screen gradientTone="plus" onClose={navigation.goBack} footer={isFooterPinned && footer}>
+      <PlusHeader
+        entitlement={entitlement}
+        currentTime={currentTime}
+        hasIllustration={!isCompact && !outcome}
+      />
+      {subscription && <SubscriptionCard subscription={subscription} partnerName={partnerName} />}
+      {isInherited && !arePlansVisible && partnerName !== null && (
+        <PartnerSubscriptionCard partnerName={partnerName} />
+      )}
+      {arePlansVisible ? <PlusFeatureGrid /> : <PlusFeatureDetails />}
+      {arePlansVisible && (
+        <PlanOptions
+          offers={offers}
+          selectedPlan={plan}
+          isDisabled={isBusy}
+          onSelect={setSelectedPlan}
+          onRetry={() => dispatch(loadOffers())}
+        />
+      )}
+      {!isFooterPinned && footer}
+      <ConfirmSheet
+        isVisible={status === 'confirmationRequired'}
+        title="You already have Plus"
+        message={`${partnerName ?? 'Your partner'}’s subscription covers you while you’re paired. If you subscribe too, you’ll both be paying.`}
+        confirmLabel="Subscribe anyway"
+        cancelLabel="Not now"
+        onConfirm={confirmPurchase}
+        onCancel={() => dispatch(purchaseStatusDismissed())}
+      />
+    </Screen>
+  );
 }
