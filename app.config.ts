@@ -116,8 +116,14 @@ const config: ExpoConfig = {
       backgroundColor: LIGHT_BACKGROUND,
     },
     permissions: [
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.POST_NOTIFICATIONS',
+      // Restores scheduled notifications and background tasks after a restart.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.health.READ_STEPS',
       'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+      'com.android.vending.BILLING',
     ],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -1,4 +1,4 @@
-const COMMAND_TYPES = ['refresh', 'startStride', 'endStride', 'revokeLocation'] as const;
+export const COMMAND_TYPES = ['refresh', 'startStride', 'endStride', 'revokeLocation'] as const;
 
 /** Allows for a cold launch of the app in the background. A watch takes its time from the phone. */
 export const MAX_COMMAND_AGE_MS = 30_000;
