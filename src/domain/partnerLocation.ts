@@ -26,3 +26,30 @@ export interface PartnerLocation {
   updatedAt: number | null;
   liveRoutePoints: Coordinates[];
 }
+
+/** A location as the server reported it, with the times at which it changes by itself. */
+export interface PartnerLocationReport {
+  location: PartnerLocation;
+  staleAt: number | null;
+  expiresAt: number | null;
+  stateAfterExpiry: 'notSharing' | 'unavailable';
+}
+
+export const NOT_SHARING: PartnerLocation = {
+  state: 'notSharing',
+  mode: null,
+  point: null,
+  updatedAt: null,
+  liveRoutePoints: [],
+};
+
+/** Applies staleness and expiry at `time`, so that both happen without a connection. */
+export function resolvePartnerLocation(
+  report: PartnerLocationReport | null,
+  time: number,
+): PartnerLocation {
+  if (!report) return NOT_SHARING;
+  const { location, staleAt, expiresAt, stateAfterExpiry } = report;
+  if (expiresAt !== null && time >= expiresAt) return { ...NOT_SHARING, state: stateAfterExpiry };
+  return staleAt !== null && time > staleAt ? { ...location, state: 'stale' } : location;
+}

@@ -10,12 +10,12 @@ export interface StrideTimer {
   resumedAt: number | null;
 }
 
-interface StrideTotals {
+export interface StrideTotals {
   id: string;
   startedAt: number;
   steps: number;
   distanceM: number;
-  /** True when `distanceM` comes from the step count because no route was recorded. */
+  /** True when most of `distanceM` comes from the step count and not from a route. */
   isDistanceEstimated: boolean;
 }
 

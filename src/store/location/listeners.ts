@@ -1,3 +1,70 @@
-import type { AppStartListening } from '../types';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { selectGrant } from '../consent/selectors';
+import { consentReceived, upgradeConfirmed } from '../consent/slice';
+import { appForegrounded, socketConnected, storeRestored } from '../events';
+import { selectIsRecordingRoute } from '../stride/selectors';
+import type { AppStartListening, RootState } from '../types';
+import { publishLocation } from './publishLocation';
+import { selectTrackingMode } from './selectors';
+import { publishAttemptCleared, recordingStopped } from './slice';
+import { syncSharing } from './tasks';
+import { refreshLocationPermission, syncTracking } from './thunks';
 
-export function addLocationListeners(_startListening: AppStartListening): void {}
+const SHARING_SYNC_INTERVAL_MS = 5_000;
+
+function selectNeedsSharingSync(state: RootState): boolean {
+  return selectGrant(state) !== null || state.consent.hasRejectedDowngrade;
+}
+
+export function addLocationListeners(startListening: AppStartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      storeRestored.match(action) ||
+      selectTrackingMode(state) !== selectTrackingMode(previousState),
+    effect: (_action, { dispatch }) => dispatch(syncTracking()),
+  });
+
+  // The permission may have changed in the system settings, and Android starts updates only now.
+  startListening({
+    actionCreator: appForegrounded,
+    effect: async (_action, { dispatch }) => {
+      await dispatch(refreshLocationPermission());
+      await dispatch(syncTracking());
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsRecordingRoute(previousState) && !selectIsRecordingRoute(state),
+    effect: (_action, { dispatch }) => {
+      dispatch(recordingStopped());
+    },
+  });
+
+  // Location updates drive publishing. This timer covers the periods in which none arrives.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectNeedsSharingSync(state) !== selectNeedsSharingSync(previousState),
+    effect: async (_action, { cancelActiveListeners, delay, dispatch, getState, extra }) => {
+      cancelActiveListeners();
+      while (selectNeedsSharingSync(getState())) {
+        await delay(SHARING_SYNC_INTERVAL_MS);
+        await dispatch(syncSharing()).catch(extra.crashReporter.reportError);
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(consentReceived, upgradeConfirmed),
+    effect: (_action, { dispatch }) => dispatch(publishLocation()),
+  });
+
+  startListening({
+    predicate: (action, state) =>
+      socketConnected.match(action) && state.location.lastAttempt?.outcome === 'failed',
+    effect: async (_action, { dispatch }) => {
+      dispatch(publishAttemptCleared());
+      await dispatch(publishLocation());
+    },
+  });
+}

@@ -1,9 +1,98 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { LocationFix, LocationPermission } from '../../domain/location';
+import { EMPTY_OUTLIER_FILTER, filterFix, type OutlierFilter } from '../../domain/outlierFilter';
+import type { RoutePoint } from '../../domain/route';
+import { closeSegment, createRouteRecorder, type RouteRecorder } from '../../domain/routeRecorder';
+import { localDataErased } from '../events';
+import { fixesRecorded, strideCleared, stridePaused, strideStarted } from '../stride/slice';
 
-export type LocationState = object;
+/** The shared position follows the walker into a car or a train, unlike the recorded route. */
+const MAX_POSITION_SPEED_MPS = 60;
+const POINTS_PER_CHUNK = 32;
 
-const initialState: LocationState = {};
+export interface PublishAttempt {
+  time: number;
+  consentVersion: number | null;
+  outcome: 'published' | 'noFix' | 'failed';
+}
 
-const slice = createSlice({ name: 'location', initialState, reducers: {} });
+/** Never persisted, because it holds exact coordinates. */
+export interface LocationState {
+  permission: LocationPermission;
+  positionFilter: OutlierFilter;
+  recorder: RouteRecorder;
+  /** The stride's route. It is chunked so that adding a point does not copy all of it. */
+  pointChunks: RoutePoint[][];
+  lastAttempt: PublishAttempt | null;
+}
 
+const initialState: LocationState = {
+  permission: { status: 'undetermined', canAskAgain: true, isPrecise: false },
+  positionFilter: EMPTY_OUTLIER_FILTER,
+  recorder: createRouteRecorder(),
+  pointChunks: [],
+  lastAttempt: null,
+};
+
+const slice = createSlice({
+  name: 'location',
+  initialState,
+  reducers: {
+    permissionRead(state, { payload }: PayloadAction<LocationPermission>) {
+      Object.assign(state.permission, payload);
+    },
+    fixesReceived(state, { payload: fixes }: PayloadAction<LocationFix[]>) {
+      state.positionFilter = fixes.reduce(
+        (filter, fix) => filterFix(filter, fix, MAX_POSITION_SPEED_MPS).filter,
+        state.positionFilter,
+      );
+    },
+    trackingStopped(state) {
+      state.positionFilter = EMPTY_OUTLIER_FILTER;
+    },
+    recordingStopped(state) {
+      state.recorder = closeSegment(state.recorder);
+    },
+    draftLoaded(state, { payload: points }: PayloadAction<RoutePoint[]>) {
+      state.pointChunks = [points];
+      state.recorder = createRouteRecorder((points.at(-1)?.segment ?? -1) + 1);
+    },
+    publishAttempted(state, { payload }: PayloadAction<PublishAttempt>) {
+      state.lastAttempt = payload;
+    },
+    publishAttemptCleared(state) {
+      state.lastAttempt = null;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(fixesRecorded, (state, { payload: { recorder, addedPoints } }) => {
+        state.recorder = recorder;
+        if (addedPoints.length === 0) return;
+        const lastChunk = state.pointChunks.at(-1);
+        if (lastChunk && lastChunk.length < POINTS_PER_CHUNK) {
+          lastChunk.push(...addedPoints);
+        } else {
+          state.pointChunks.push(addedPoints);
+        }
+      })
+      .addCase(stridePaused, (state) => {
+        state.recorder = closeSegment(state.recorder);
+      })
+      .addMatcher(isAnyOf(strideStarted, strideCleared, localDataErased), (state) => {
+        state.recorder = initialState.recorder;
+        state.pointChunks = [];
+      });
+  },
+});
+
+export const {
+  permissionRead,
+  fixesReceived,
+  trackingStopped,
+  recordingStopped,
+  draftLoaded,
+  publishAttempted,
+  publishAttemptCleared,
+} = slice.actions;
 export const locationReducer = slice.reducer;

@@ -4,21 +4,23 @@ import { decodeChunks, encodePoints } from './pointEncoding';
 
 // A draft holds the points of a stride in progress, so that they survive the end of the process.
 const DRAFT_PREFIX = 'route/draft/';
-const INDEX_DIGIT_COUNT = 8;
+const SEGMENT_DIGIT_COUNT = 5;
 
 async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
 }
 
 /** Writes a new key and rewrites none, so the cost does not depend on the length of the draft. */
-export function appendToDraft(
+export async function appendToDraft(
   storage: KeyValueStorage,
   strideId: string,
-  firstPointIndex: number,
   points: readonly RoutePoint[],
 ): Promise<void> {
-  const sortableIndex = String(firstPointIndex).padStart(INDEX_DIGIT_COUNT, '0');
-  return storage.setItem(`${DRAFT_PREFIX}${strideId}/${sortableIndex}`, encodePoints(points));
+  const lastPoint = points.at(-1);
+  if (!lastPoint) return;
+  // Time increases within a segment, also when the device clock is set back.
+  const sortKey = `${String(lastPoint.segment).padStart(SEGMENT_DIGIT_COUNT, '0')}/${lastPoint.time}`;
+  await storage.setItem(`${DRAFT_PREFIX}${strideId}/${sortKey}`, encodePoints(points));
 }
 
 export async function readDraft(storage: KeyValueStorage, strideId: string): Promise<RoutePoint[]> {

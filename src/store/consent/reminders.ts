@@ -1,0 +1,57 @@
+import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
+import type { SharingMode } from '../../domain/sharing';
+import { publishAttempted } from '../location/slice';
+import type { AppStartListening, RootState } from '../types';
+import { selectConsent, selectGrant } from './selectors';
+import { upgradeConfirmed } from './slice';
+
+const FAILURE_NOTICE_DELAY_MS: Record<SharingMode, number> = {
+  stride: 5 * millisecondsInMinute,
+  continuous: 30 * millisecondsInMinute,
+};
+
+function selectIsContinuous(state: RootState): boolean {
+  return selectConsent(state).continuousLevel !== 'off';
+}
+
+export function addReminderListeners(startListening: AppStartListening): void {
+  // Each published point postpones the notice, so it also appears if the process has been killed.
+  startListening({
+    predicate: (action, state, previousState) =>
+      upgradeConfirmed.match(action) ||
+      (publishAttempted.match(action) && action.payload.outcome === 'published') ||
+      (selectGrant(previousState) !== null && selectGrant(state) === null),
+    effect: (_action, { getState, extra: { notifications } }) => {
+      const grant = selectGrant(getState());
+      if (!grant) return notifications.cancelNotification('sharingFailed');
+      return notifications.scheduleNotification({
+        kind: 'sharingFailed',
+        title: 'Your location isn’t updating',
+        body: 'Your partner isn’t getting your latest location. Open Alongside to check.',
+        trigger: { delayMs: FAILURE_NOTICE_DELAY_MS[grant.mode], repeats: false },
+      });
+    },
+  });
+
+  // Only an upgrade schedules the reminder. Rehydration would restart its week at every launch.
+  startListening({
+    predicate: (action, state, previousState) =>
+      upgradeConfirmed.match(action) &&
+      selectIsContinuous(state) &&
+      !selectIsContinuous(previousState),
+    effect: (_action, { extra: { notifications } }) =>
+      notifications.scheduleNotification({
+        kind: 'continuousReminder',
+        title: 'Continuous sharing is still on',
+        body: 'Your partner can see where you are, also between walks. You can turn it off any time.',
+        trigger: { delayMs: millisecondsInWeek, repeats: true },
+      }),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsContinuous(previousState) && !selectIsContinuous(state),
+    effect: (_action, { extra: { notifications } }) =>
+      notifications.cancelNotification('continuousReminder'),
+  });
+}
