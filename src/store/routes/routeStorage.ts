@@ -110,3 +110,8 @@ export async function removeAllRoutes(storage: KeyValueStorage, ownerId: OwnerId
   );
   await storage.multiRemove([...chunkKeys, ...summaryKeys]);
 }
+
+export async function removeRoutesOfAllOwners(storage: KeyValueStorage): Promise<void> {
+  const allKeys = await storage.getAllKeys();
+  await storage.multiRemove(allKeys.filter((key) => key.startsWith('route/')));
+}
