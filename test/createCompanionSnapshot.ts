@@ -33,6 +33,7 @@ export function createCompanionSnapshot(
       mode: 'off',
       level: 'off',
       isPaused: false,
+      isContinuous: false,
       hasPendingUpgrade: false,
       hasPendingDowngrade: false,
     },

@@ -98,6 +98,10 @@ describe('createWatchContent', () => {
     [{ mode: 'continuous', level: 'precise' }, 'Continuous: Precise'],
     [{ mode: 'stride', level: 'precise', isPaused: true }, 'Your partner sees where you paused'],
     [{ mode: 'arrival', level: 'precise' }, 'Your partner sees where you arrived'],
+    [
+      { mode: 'arrival', level: 'precise', isContinuous: true },
+      'Your partner sees where you arrived and where you go next',
+    ],
     [{ hasPendingUpgrade: true }, 'Turning on…'],
     [{ hasPendingDowngrade: true }, 'Your partner may still see your last location'],
   ])('offers Revoke for %j and reads "%s"', (sharing, text) => {

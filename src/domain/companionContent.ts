@@ -136,7 +136,9 @@ function describeActiveSharing(sharing: CompanionSharing): string | null {
   if (sharing.hasPendingDowngrade) return 'Your partner may still see your last location';
   if (sharing.hasPendingUpgrade) return 'Turning on…';
   if (sharing.mode === 'off') return null;
-  if (sharing.mode === 'arrival') return 'Your partner sees where you arrived';
+  if (sharing.mode === 'arrival') {
+    return `Your partner sees where you arrived${sharing.isContinuous ? ' and where you go next' : ''}`;
+  }
   if (sharing.isPaused) return 'Your partner sees where you paused';
   return `${sharing.mode === 'continuous' ? 'Continuous' : 'Sharing'}: ${levelText}`;
 }

@@ -19,6 +19,7 @@ export interface CompanionSharing extends Pick<
   SharingStatus,
   'mode' | 'level' | 'isPaused' | 'hasPendingDowngrade'
 > {
+  isContinuous: boolean;
   hasPendingUpgrade: boolean;
 }
 

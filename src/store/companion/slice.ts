@@ -1,12 +1,33 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { localDataErased } from '../events';
 import type { SlicePersistence } from '../persistence';
 
-export type CompanionState = object;
+/** More than a user can send before the oldest is refused as late. */
+const MAX_COMMAND_ID_COUNT = 50;
 
-const initialState: CompanionState = {};
+export interface CompanionState {
+  /** The latest watch commands, for detecting a duplicate. */
+  receivedCommandIds: string[];
+}
 
-const slice = createSlice({ name: 'companion', initialState, reducers: {} });
+const initialState: CompanionState = { receivedCommandIds: [] };
 
+const slice = createSlice({
+  name: 'companion',
+  initialState,
+  reducers: {
+    watchCommandReceived(state, { payload: commandId }: PayloadAction<string>) {
+      state.receivedCommandIds = [...state.receivedCommandIds, commandId].slice(
+        -MAX_COMMAND_ID_COUNT,
+      );
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(localDataErased, () => initialState);
+  },
+});
+
+export const { watchCommandReceived } = slice.actions;
 export const companionReducer = slice.reducer;
 export const companionPersistence: SlicePersistence<CompanionState> = {
   version: 1,
