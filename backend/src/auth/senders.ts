@@ -2,7 +2,7 @@ export interface Email {
   to: string;
   subject: string;
   text: string;
-  html: string;
+  html?: string;
 }
 
 export interface EmailSender {

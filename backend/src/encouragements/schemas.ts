@@ -33,7 +33,9 @@ export const encouragementReceiptSchema = z
   .meta({ id: 'EncouragementReceipt' });
 
 export const encouragementQuerySchema = z.object({
-  utcOffsetMinutes: z.coerce.number().pipe(utcOffsetSchema),
+  utcOffsetMinutes: z
+    .preprocess(Number, utcOffsetSchema)
+    .meta({ type: 'integer', param: { required: true } }),
   before: idSchema.optional(),
   limit: createPageSizeSchema(DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE),
 });
