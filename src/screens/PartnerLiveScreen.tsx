@@ -1,6 +1,104 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import {
+  describeLocationAge,
+  describePartnerLocation,
+} from '../components/location/describePartnerLocation';
+import { FittedMap } from '../components/location/FittedMap';
+import { LOCATION_BADGES } from '../components/location/LocationBadge';
+import { MapButton } from '../components/location/MapButton';
+import { MapLayout, useMapInsets } from '../components/location/MapLayout';
+import { createPartnerOverlays } from '../components/location/mapOverlays';
+import { MapPlaceholder } from '../components/location/MapPlaceholder';
+import { PartnerLocationHeader } from '../components/location/PartnerLocationHeader';
+import { EmptyState, Notice, RingIllustration, Screen, Text } from '../components/ui';
+import { useAppSelector } from '../hooks/useAppStore';
+import { usePartnerName } from '../hooks/usePartnerName';
+import type { RootScreenProps } from '../navigation/types';
+import { selectCurrentTime } from '../store/clock/slice';
+import { selectIsOffline } from '../store/connection/selectors';
+import { selectPartnerLocation } from '../store/partnerLocation/selectors';
+import { selectProfile } from '../store/profile/selectors';
+import { useTheme } from '../theme';
 
-export function PartnerLiveScreen(): ReactElement {
-  return <View />;
+interface PartnerLocationViewProps {
+  name: string;
+  onBack: () => void;
+}
+
+const MAX_ILLUSTRATION_SIZE = 176;
+
+function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactElement {
+  const mapInsets = useMapInsets();
+  const theme = useTheme();
+  const location = useAppSelector(selectPartnerLocation);
+  const currentTime = useAppSelector(selectCurrentTime);
+  const isViewerOffline = useAppSelector(selectIsOffline);
+  const { units } = useAppSelector(selectProfile);
+  const { icon, tone } = LOCATION_BADGES[location.state];
+  const { title, message } = describePartnerLocation(location, {
+    name,
+    units,
+    currentTime,
+    isViewerOffline,
+  });
+
+  return (
+    <MapLayout
+      topBar={<MapButton icon="chevron-back" label="Home" onPress={onBack} />}
+      backdrop={
+        location.point ? (
+          <FittedMap
+            label={`Map of ${name}’s ${location.point.level} location`}
+            overlays={createPartnerOverlays(location, theme)}
+            {...mapInsets}
+          />
+        ) : (
+          <MapPlaceholder
+            maxGraphicSize={MAX_ILLUSTRATION_SIZE}
+            renderGraphic={(size) => <RingIllustration icon={icon} tone="neutral" size={size} />}
+            caption={message}
+          />
+        )
+      }
+      footer={
+        <>
+          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+            In an emergency, call your local emergency number.
+          </Text>
+        </>
+      }
+    >
+      <PartnerLocationHeader
+        name={name}
+        title={title}
+        subtitle={describeLocationAge(location, currentTime)}
+        state={location.state}
+      />
+      {isViewerOffline && (
+        <Notice
+          icon="cloud-offline-outline"
+          message="You’re offline, so this may be out of date."
+        />
+      )}
+      {location.point && <Notice icon={icon} tone={tone} message={message} />}
+    </MapLayout>
+  );
+}
+
+export function PartnerLiveScreen({ navigation }: RootScreenProps<'PartnerLive'>): ReactElement {
+  const partnerName = usePartnerName();
+  const openHome = (): void => navigation.popTo('Tabs', { screen: 'Home' });
+
+  if (partnerName !== null) return <PartnerLocationView name={partnerName} onBack={openHome} />;
+  return (
+    <Screen onBack={openHome}>
+      <EmptyState
+        icon="people"
+        tone="partner"
+        title="You’re not paired"
+        message="When you have a partner, the walks they choose to share appear here."
+        action={{ label: 'Back to Home', onPress: openHome }}
+      />
+    </Screen>
+  );
 }

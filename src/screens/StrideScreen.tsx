@@ -1,6 +1,231 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { MapLayout, useMapInsets } from '../components/location/MapLayout';
+import { RouteMap } from '../components/routes/RouteMap';
+import {
+  describeLocationVisibility,
+  isLocationUpgradePending,
+} from '../components/sharing/describeSharing';
+import { LiveRouteSwitch } from '../components/sharing/LiveRouteSwitch';
+import { BATTERY_NOTICE } from '../components/sharing/locationNotices';
+import { NoticeList } from '../components/sharing/NoticeList';
+import { LEVEL_APPEARANCES } from '../components/sharing/sharingLevels';
+import { LevelSheet } from '../components/stride/LevelSheet';
+import { LocationPermissionSheet } from '../components/stride/LocationPermissionSheet';
+import { StrideControls } from '../components/stride/StrideControls';
+import { StrideRing } from '../components/stride/StrideRing';
+import { StrideStats } from '../components/stride/StrideStats';
+import { StrideTopBar } from '../components/stride/StrideTopBar';
+import { Button, Divider, Notice, StatValue, SwitchRow, Text, type Stat } from '../components/ui';
+import type { SharingLevel } from '../domain/sharing';
+import type { Stride } from '../domain/stride';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useConsentChange } from '../hooks/useConsentChange';
+import { useElapsedTime } from '../hooks/useElapsedTime';
+import { useLocationNotices } from '../hooks/useLocationNotices';
+import { useMapSwitch } from '../hooks/useMapSwitch';
+import { usePartnerName } from '../hooks/usePartnerName';
+import { useStrideLevelOptions } from '../hooks/useStrideLevelOptions';
+import type { RootScreenProps } from '../navigation/types';
+import {
+  selectConsent,
+  selectPreferredLevel,
+  selectSharingStatus,
+} from '../store/consent/selectors';
+import { resumeSharing, revokeLocation, setLiveRoute } from '../store/consent/thunks';
+import { selectCurrentFix } from '../store/location/selectors';
+import { selectProfile } from '../store/profile/selectors';
+import { selectToday } from '../store/steps/selectors';
+import {
+  selectActiveStride,
+  selectFinishedStride,
+  selectIsBatteryTipDismissed,
+  selectIsRecordingRoute,
+  selectStridePoints,
+} from '../store/stride/selectors';
+import { dismissBatteryTip, finishStride, pauseStride, resumeStride } from '../store/stride/thunks';
 
-export function StrideScreen(): ReactElement {
-  return <View />;
+type StrideScreenProps = RootScreenProps<'Stride'>;
+
+interface ActiveStrideProps extends Pick<StrideScreenProps, 'navigation'> {
+  stride: Stride;
+}
+
+interface UnsharedStrideOptionsProps {
+  canOfferSharing: boolean;
+  onShare: (level: SharingLevel) => void;
+}
+
+/** The only component that re-renders when the timer ticks. */
+function ElapsedTime({ children }: { children: (elapsedTime: string) => ReactNode }): ReactNode {
+  return children(useElapsedTime() ?? '');
+}
+
+function createTimeStat(isPaused: boolean): Stat {
+  return {
+    label: isPaused ? 'paused' : 'time',
+    value: (
+      <ElapsedTime>
+        {(elapsedTime) => (
+          <StatValue size="large" tone={isPaused ? 'paused' : undefined}>
+            {elapsedTime}
+          </StatValue>
+        )}
+      </ElapsedTime>
+    ),
+  };
+}
+
+/** The options of a stride that is not shared: the private map, and the preferred level in one tap. */
+function UnsharedStrideOptions({
+  canOfferSharing,
+  onShare,
+}: UnsharedStrideOptionsProps): ReactElement {
+  const mapSwitch = useMapSwitch();
+  const preferredLevel = useAppSelector(selectPreferredLevel);
+
+  return (
+    <>
+      <SwitchRow
+        title="Show my map"
+        description={
+          mapSwitch.isPermissionDenied
+            ? 'Location is off, so this walk counts steps only'
+            : 'Your route stays on this phone'
+        }
+        value={mapSwitch.isEnabled}
+        onValueChange={mapSwitch.setEnabled}
+      />
+      {canOfferSharing && preferredLevel !== 'off' && (
+        <Button
+          {...LEVEL_APPEARANCES[preferredLevel]}
+          label={`Share ${preferredLevel} location`}
+          variant="tinted"
+          size="small"
+          haptic="selection"
+          onPress={() => onShare(preferredLevel)}
+        />
+      )}
+      <LocationPermissionSheet {...mapSwitch.permissionSheetProps} />
+    </>
+  );
+}
+
+function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const changeConsent = useConsentChange();
+  const mapInsets = useMapInsets();
+  const partnerName = usePartnerName();
+  const notices = useLocationNotices();
+  const { optionsProps, permissionNotice } = useStrideLevelOptions();
+  const status = useAppSelector(selectSharingStatus);
+  const consent = useAppSelector(selectConsent);
+  const isRecordingRoute = useAppSelector(selectIsRecordingRoute);
+  const points = useAppSelector(selectStridePoints);
+  const currentFix = useAppSelector(selectCurrentFix);
+  const isBatteryTipDismissed = useAppSelector(selectIsBatteryTipDismissed);
+  const today = useAppSelector(selectToday);
+  const { units } = useAppSelector(selectProfile);
+  const [isLevelSheetVisible, setIsLevelSheetVisible] = useState(false);
+
+  const isPaused = stride.state === 'paused';
+  const hasMap = isRecordingRoute && (currentFix !== null || points.length > 0);
+  const visibilityText = describeLocationVisibility(partnerName, status);
+  const openLevelSheet = (): void => setIsLevelSheetVisible(true);
+
+  return (
+    <MapLayout
+      topBar={
+        <StrideTopBar
+          status={status}
+          onMinimize={() => navigation.popTo('Tabs')}
+          onChooseLevel={openLevelSheet}
+          onResumeSharing={() => changeConsent(resumeSharing())}
+          onRevoke={() => dispatch(revokeLocation())}
+        />
+      }
+      backdrop={
+        hasMap ? (
+          <RouteMap points={points} currentFix={currentFix} {...mapInsets} />
+        ) : (
+          <StrideRing
+            goalProgress={today.steps === null ? null : today.steps / today.goal}
+            isPaused={isPaused}
+            caption={isRecordingRoute && !isPaused ? 'Finding your location…' : visibilityText}
+            renderTime={(variant) => (
+              <ElapsedTime>
+                {(elapsedTime) => (
+                  <Text role="timer" variant={variant}>
+                    {elapsedTime}
+                  </Text>
+                )}
+              </ElapsedTime>
+            )}
+          />
+        )
+      }
+      footer={
+        <StrideControls
+          isPaused={isPaused}
+          onPause={() => dispatch(pauseStride())}
+          onResume={() => changeConsent(resumeStride())}
+          onFinish={(outcome) => dispatch(finishStride(outcome))}
+        />
+      }
+    >
+      <NoticeList notices={notices} />
+      {Platform.OS === 'android' && isRecordingRoute && !isBatteryTipDismissed && (
+        <Notice
+          {...BATTERY_NOTICE}
+          action={{ label: 'Got it', onPress: () => dispatch(dismissBatteryTip()) }}
+        />
+      )}
+      <StrideStats
+        size="large"
+        timeStat={hasMap ? createTimeStat(isPaused) : undefined}
+        totals={stride}
+        units={units}
+      />
+      <Divider />
+      {partnerName !== null && consent.strideLevel !== 'off' ? (
+        <LiveRouteSwitch
+          partnerName={partnerName}
+          status={status}
+          onValueChange={(liveRoute) => changeConsent(setLiveRoute(liveRoute))}
+        />
+      ) : (
+        <UnsharedStrideOptions
+          canOfferSharing={partnerName !== null && !isLocationUpgradePending(status)}
+          // The sheet explains a missing permission before the system asks for it.
+          onShare={permissionNotice ? openLevelSheet : optionsProps.onSelect}
+        />
+      )}
+      <LevelSheet
+        isVisible={isLevelSheetVisible}
+        partnerName={partnerName}
+        isContinuousOn={consent.continuousLevel !== 'off'}
+        optionsProps={optionsProps}
+        permissionNotice={permissionNotice}
+        onInvite={() => navigation.navigate('Pairing')}
+        onClose={() => setIsLevelSheetVisible(false)}
+      />
+    </MapLayout>
+  );
+}
+
+export function StrideScreen({ navigation }: StrideScreenProps): ReactElement | null {
+  const stride = useAppSelector(selectActiveStride);
+  const outcome = useAppSelector(selectFinishedStride)?.state;
+  const isFocused = useIsFocused();
+  const isFinished = stride === null;
+
+  // Navigation follows the store, because the watch or a sign-out can also finish the stride.
+  useEffect(() => {
+    if (!isFinished || !isFocused) return;
+    if (outcome === 'arrived' || outcome === 'ended') navigation.replace('StrideSummary');
+    else navigation.popTo('Tabs', { screen: 'Home' });
+  }, [isFinished, isFocused, outcome, navigation]);
+
+  return stride && <ActiveStride stride={stride} navigation={navigation} />;
 }

@@ -15,7 +15,7 @@ interface RouteListProps {
   header: ReactElement | null;
   onEndReached: () => void;
   onOpen: (strideId: string) => void;
-  onDelete: (strideId: string) => void;
+  onDelete: (strideId: string) => Promise<unknown>;
 }
 
 function MonthHeader({ month, units }: { month: MonthItem; units: Units }): ReactElement {

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { formatCount, formatDistance, type Units } from '../../domain/formatNumbers';
@@ -13,7 +13,7 @@ interface RouteRowProps {
   route: RouteSummary;
   units: Units;
   onOpen: (strideId: string) => void;
-  onDelete: (strideId: string) => void;
+  onDelete: (strideId: string) => Promise<unknown>;
 }
 
 const DELETE_ACTION_WIDTH = 112;
@@ -41,21 +41,24 @@ export const RouteRow = memo(function RouteRow({
   const isCompact = useIsCompact();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  // FlashList reuses a deleted row's views, swipe offset included, for another route.
-  useLayoutEffect(() => swipeableRef.current?.reset(), [id]);
+  async function deleteRoute(): Promise<void> {
+    await onDelete(id);
+    // FlashList reuses this row's views, swipe offset included, for another route.
+    swipeableRef.current?.reset();
+  }
 
   return (
     <Swipeable
       ref={swipeableRef}
       rightThreshold={DELETE_ACTION_WIDTH}
       renderRightActions={() => <DeleteAction />}
-      onSwipeableOpen={() => onDelete(id)}
+      onSwipeableOpen={deleteRoute}
       containerStyle={styles.container}
     >
       <Card style={styles.card}>
         <Touchable
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={() => onDelete(id)}
+          onAccessibilityAction={deleteRoute}
           onPress={() => onOpen(id)}
           style={styles.content}
         >

@@ -6,7 +6,7 @@ import { LevelOptions } from './LevelOptions';
 import type { NoticeContent } from './NoticeList';
 import { PENDING_UPGRADE_LABEL } from './sharingLevels';
 
-interface ContinuousSheetProps {
+export interface ContinuousSheetProps {
   partnerName: string;
   initialLevel: SharingLevel;
   units: Units;

@@ -36,39 +36,45 @@ export function canRevokeLocation(status: SharingStatus): boolean {
   return status.mode !== 'off' || isLocationUpgradePending(status);
 }
 
+function describeVisibleData(status: SharingStatus, areStepsVisible: boolean): string | null {
+  return joinPhrases([
+    areStepsVisible && 'your steps',
+    describeLocation(status),
+    status.liveRoute && 'your live route',
+  ]);
+}
+
 function describeLocationState(
   status: SharingStatus,
+  isContinuousOn: boolean,
 ): Pick<SharingSummary, 'locationNote' | 'icon' | 'tone'> {
-  if (status.hasPendingDowngrade) {
-    const locationNote = 'Your last location may still be visible.';
-    return { locationNote, icon: 'time-outline', tone: 'warning' };
+  if (isContinuousOn) {
+    return { locationNote: 'Continuous sharing is on.', icon: 'infinite', tone: 'partner' };
   }
   if (isLocationUpgradePending(status)) {
     return { locationNote: 'Turning on location…', icon: 'eye-outline', tone: 'partner' };
   }
-  switch (status.mode) {
-    case 'off':
-      return { locationNote: 'Location is off.', icon: 'shield-checkmark-outline' };
-    case 'stride':
-      return { locationNote: 'This walk is shared.', icon: 'eye-outline', tone: 'partner' };
-    case 'continuous':
-      return { locationNote: 'Continuous sharing is on.', icon: 'infinite', tone: 'partner' };
-    case 'arrival':
-      return { locationNote: 'Your walk has ended.', icon: 'eye-outline', tone: 'partner' };
+  if (status.hasPendingDowngrade) {
+    const locationNote = 'Your last location may still be visible.';
+    return { locationNote, icon: 'time-outline', tone: 'warning' };
   }
+  if (status.mode === 'off') {
+    return { locationNote: 'Location is off.', icon: 'shield-checkmark-outline' };
+  }
+  const locationNote = status.mode === 'arrival' ? 'Your walk has ended.' : 'This walk is shared.';
+  return { locationNote, icon: 'eye-outline', tone: 'partner' };
 }
 
 export function createSharingSummary(
   partnerName: string,
   status: SharingStatus,
-  areStepsVisible: boolean,
+  { areStepsVisible, isContinuousOn }: { areStepsVisible: boolean; isContinuousOn: boolean },
 ): SharingSummary {
-  const visibleData = joinPhrases([
-    areStepsVisible && 'your steps',
-    describeLocation(status),
-    status.liveRoute && 'your live route',
-  ]);
-  return { partnerName, visibleData, ...describeLocationState(status) };
+  return {
+    partnerName,
+    visibleData: describeVisibleData(status, areStepsVisible),
+    ...describeLocationState(status, isContinuousOn),
+  };
 }
 
 /** Returns one sentence on what the partner can see of the user's location. */
@@ -81,7 +87,7 @@ export function describeLocationVisibility(
   }
   if (partnerName === null) return 'No one can see where you are.';
   if (isLocationUpgradePending(status)) return `Turning on sharing with ${partnerName}…`;
-  const { visibleData } = createSharingSummary(partnerName, status, false);
+  const visibleData = describeVisibleData(status, false);
   return visibleData === null
     ? `${partnerName} can’t see where you are.`
     : `${partnerName} sees ${visibleData}.`;

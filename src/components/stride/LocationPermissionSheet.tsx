@@ -1,13 +1,28 @@
 import type { ReactElement } from 'react';
-import { ConfirmSheet, ListRow } from '../ui';
+import { ConfirmSheet, FeatureList, type Feature } from '../ui';
 
-interface LocationPermissionSheetProps {
+export interface LocationPermissionSheetProps {
   isVisible: boolean;
   /** False when only the system settings can grant the permission. */
   canAskAgain: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
+
+const FEATURES: Feature[] = [
+  {
+    icon: 'map',
+    tone: 'self',
+    title: 'Your route and real distance',
+    description: 'Recorded during a walk, even when locked.',
+  },
+  {
+    icon: 'shield-checkmark',
+    tone: 'partner',
+    title: 'Sharing stays off',
+    description: 'Your route stays on this phone.',
+  },
+];
 
 export function LocationPermissionSheet({
   canAskAgain,
@@ -25,18 +40,7 @@ export function LocationPermissionSheet({
       cancelLabel="Count steps only"
       {...sheetProps}
     >
-      <ListRow
-        icon="map"
-        tone="self"
-        title="Your route and real distance"
-        description="Recorded during a walk, with the screen locked too"
-      />
-      <ListRow
-        icon="shield-checkmark"
-        tone="partner"
-        title="Sharing stays off"
-        description="Your route stays on this phone"
-      />
+      <FeatureList features={FEATURES} />
     </ConfirmSheet>
   );
 }
