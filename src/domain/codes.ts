@@ -1,8 +1,18 @@
 export const CODE_LENGTH = 6;
 
-/** Returns a typed or pasted sign-in or invite code in upper case, without separators. */
+const INVITE_URL_PREFIX = 'alongside://pair?code=';
+
+export function formatInviteMessage(inviteCode: string): string {
+  const url = INVITE_URL_PREFIX + inviteCode;
+  return `Walk with me on Alongside. My invite code is ${inviteCode}.\n${url}`;
+}
+
+/**
+ * Returns a typed or pasted sign-in or invite code in upper case, without separators. `text` may
+ * be a whole invite message, because chat apps copy messages whole.
+ */
 export function normalizeCode(text: string): string {
-  return text
+  return (text.split(INVITE_URL_PREFIX)[1] ?? text)
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')
     .slice(0, CODE_LENGTH);

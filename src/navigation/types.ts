@@ -9,13 +9,15 @@ export type TabParamList = {
   Routes: undefined;
 };
 
+export type SignInReason = 'pairing' | 'subscription';
+
 export type RootStackParamList = {
   Welcome: undefined;
   StepSource: undefined;
   Goals: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** Goes back to the calling screen after sign-in. `token` comes from the email link. */
-  SignIn: { reason?: 'pairing' | 'subscription'; token?: string } | undefined;
+  SignIn: { reason?: SignInReason; token?: string } | undefined;
   DisplayName: undefined;
   Pairing: { code?: string } | undefined;
   SharingSettings: undefined;

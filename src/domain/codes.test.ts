@@ -1,0 +1,9 @@
+import { formatInviteMessage, normalizeCode } from './codes';
+
+it.each(['K7M2QX', 'k7m2qx', ' K7M 2QX\n', 'k7m-2qx', 'K7M2QXA'])('reads %j as K7M2QX', (text) => {
+  expect(normalizeCode(text)).toBe('K7M2QX');
+});
+
+it('finds the code in a pasted invite message', () => {
+  expect(normalizeCode(formatInviteMessage('K7M2QX'))).toBe('K7M2QX');
+});

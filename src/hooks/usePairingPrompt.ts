@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { PairingPrompt } from '../components/home/PairingPromptCard';
+import { selectPairing } from '../store/pairing/selectors';
+import { selectHasSessionExpired } from '../store/session/selectors';
+import { useAppSelector } from './useAppStore';
+import { usePairingOutcomeNotice } from './usePairingOutcomeNotice';
+
+/** Returns what Home and Together show in place of the partner. */
+export function usePairingPrompt(): PairingPrompt {
+  const navigation = useNavigation();
+  const pairing = useAppSelector(selectPairing);
+  const hasSessionExpired = useAppSelector(selectHasSessionExpired);
+  const outcomeNotice = usePairingOutcomeNotice();
+
+  function openPairing(): void {
+    navigation.navigate('Pairing');
+  }
+
+  if (hasSessionExpired) {
+    return {
+      icon: 'key',
+      title: 'You’re signed out',
+      message: 'Your steps still count on this phone. Sign in to share them again.',
+      action: { label: 'Sign in again', onPress: () => navigation.navigate('SignIn') },
+    };
+  }
+  if (pairing?.status === 'invited') {
+    return {
+      icon: 'hourglass',
+      title: 'Waiting for your partner',
+      message: 'Once they enter your code, you’ll both confirm.',
+      action: { label: 'Show invite', onPress: openPairing },
+    };
+  }
+  if (pairing?.status === 'confirming') {
+    const { isConfirmedBySelf, partnerName } = pairing;
+    return {
+      icon: isConfirmedBySelf ? 'hourglass' : 'people',
+      title: isConfirmedBySelf ? `Waiting for ${partnerName}` : `Pair with ${partnerName}?`,
+      message: 'Nothing is shared until you both confirm.',
+      action: { label: 'Review request', onPress: openPairing },
+    };
+  }
+  return {
+    icon: 'person-add',
+    title: 'Better with two',
+    message: 'See each other’s steps and keep one streak together.',
+    ...outcomeNotice,
+    action: { label: 'Invite a partner', onPress: openPairing },
+  };
+}
