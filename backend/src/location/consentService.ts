@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { differenceInMilliseconds } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { AppContext } from '../AppContext.js';
 import { hasPlus } from '../entitlements/entitlement.js';
 import { ApiError } from '../http/ApiError.js';
+import { createNotPairedError } from '../pairings/errors.js';
 import { findMembership } from '../pairings/queries.js';
-import { emitEvent } from '../realtime/events.js';
+import { emitPartnerEvents } from '../partner/events.js';
 import { type Consent, requiresPlus } from './consent.js';
 import {
   getShareSteps,
@@ -45,14 +46,12 @@ export async function createConsentView(transaction: ConsentTransaction): Promis
   };
 }
 
-async function setShareSteps(transaction: ConsentTransaction, shareSteps: boolean): Promise<void> {
-  const { client, consent } = transaction;
+async function setShareSteps(
+  { client, consent }: ConsentTransaction,
+  shareSteps: boolean,
+): Promise<void> {
   await saveShareSteps(client, consent.userId, shareSteps);
-  if (consent.partnerId) {
-    // Both partner views change, because either user's choice hides the couple streak.
-    await emitEvent(client, { type: 'partner', recipientId: consent.partnerId });
-    await emitEvent(client, { type: 'partner', recipientId: consent.userId });
-  }
+  await emitPartnerEvents(client, consent.userId);
 }
 
 async function assertUpgradeAllowed(
@@ -63,7 +62,7 @@ async function assertUpgradeAllowed(
   assertCurrentVersion(consent, upgrade.consentVersion);
   const { stride, continuousLevel } = upgrade;
   if ((stride || continuousLevel) && !consent.pairingId) {
-    throw new ApiError(403, 'not_paired', 'Location sharing requires an active pairing');
+    throw createNotPairedError();
   }
   if (stride && (await isStrideFinished(client, consent.userId, stride.strideId))) {
     throw new ApiError(403, 'stride_finished', `Stride ${stride.strideId} has finished`);

@@ -1,4 +1,4 @@
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { ClientBase } from 'pg';
 import type { AppContext } from '../AppContext.js';
 import { lockUsers } from '../account/queries.js';

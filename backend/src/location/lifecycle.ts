@@ -18,7 +18,8 @@ export async function handleSessionEnd(
   await writeConsent(context, client, consent, isSharing ? applyRevoke(consent, now) : consent);
 }
 
-async function resetConsents(
+/** Turns location off for both users in the transaction that starts or ends their pairing. */
+export async function resetConsents(
   context: AppContext,
   client: ClientBase,
   userIds: string[],

@@ -1,25 +1,25 @@
-import { hoursToMilliseconds, minutesToMilliseconds, secondsToMilliseconds } from 'date-fns';
+import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
 export type SharingMode = 'stride' | 'continuous';
 
 export const PUBLISH_INTERVAL_MS: Record<SharingMode, number> = {
-  stride: secondsToMilliseconds(30),
-  continuous: minutesToMilliseconds(5),
+  stride: 30 * millisecondsInSecond,
+  continuous: 5 * millisecondsInMinute,
 };
 
 export const STALE_AFTER_MS: Record<SharingMode, number> = {
-  stride: minutesToMilliseconds(10),
-  continuous: minutesToMilliseconds(30),
+  stride: 10 * millisecondsInMinute,
+  continuous: 30 * millisecondsInMinute,
 };
 
 /** Equals the app's request timeout, which bounds the delay of a request that succeeds. */
-export const JITTER_TOLERANCE_MS = secondsToMilliseconds(10);
+export const JITTER_TOLERANCE_MS = 10 * millisecondsInSecond;
 
-export const POINT_TTL_MS = hoursToMilliseconds(2);
-export const STRIDE_CONSENT_TTL_MS = hoursToMilliseconds(12);
+export const POINT_TTL_MS = 2 * millisecondsInHour;
+export const STRIDE_CONSENT_TTL_MS = 12 * millisecondsInHour;
 
 /** How long the arrived, ended and revoked states stay visible. */
-export const FINAL_STATE_TTL_MS = hoursToMilliseconds(1);
+export const FINAL_STATE_TTL_MS = millisecondsInHour;
 
 /** How long a downgradeId is kept for deduplication. A later replay can still only lower consent. */
-export const DOWNGRADE_ID_TTL_MS = hoursToMilliseconds(24);
+export const DOWNGRADE_ID_TTL_MS = 24 * millisecondsInHour;

@@ -1,4 +1,6 @@
-import { addMilliseconds, differenceInMilliseconds, subMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Grant, LatestLocation } from './consent.js';
 import { JITTER_TOLERANCE_MS, POINT_TTL_MS, PUBLISH_INTERVAL_MS } from './limits.js';
 import { limitPointLevel } from './point.js';

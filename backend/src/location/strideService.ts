@@ -1,4 +1,4 @@
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { AppContext } from '../AppContext.js';
 import { type Consent, getGrant, getOpenStride } from './consent.js';
 import { isStrideFinished, recordDowngrade } from './consentQueries.js';

@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { type Consent, getGrant, getOpenStride, type LatestLocation } from './consent.js';
 import { FINAL_STATE_TTL_MS, STRIDE_CONSENT_TTL_MS } from './limits.js';
 import { limitPointLevel } from './point.js';

@@ -1,4 +1,4 @@
-import { differenceInMilliseconds } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { type Consent, getGrant, type LatestLocation } from './consent.js';
 import { FINAL_STATE_TTL_MS, POINT_TTL_MS, STALE_AFTER_MS } from './limits.js';
 import { limitPointLevel } from './point.js';
