@@ -8,6 +8,8 @@ export interface StoreSubscription {
   expiresAt: Date;
   /** The user id that the app attached to the purchase. A purchase made outside the app has none. */
   accountToken: string | null;
+  /** The id of an earlier subscription whose paid time this one took over. */
+  replacedPurchaseId?: string | null;
 }
 
 export interface StoreNotification {

@@ -116,6 +116,7 @@ function convertSubscription(subscription: PlaySubscription): StoreSubscription 
     status: convertState(subscription.subscriptionState),
     expiresAt: new Date(lineItem.expiryTime),
     accountToken: identifiers?.obfuscatedExternalAccountId ?? null,
+    replacedPurchaseId: subscription.linkedPurchaseToken,
   };
 }
 

@@ -19,6 +19,19 @@ import type { Purchase, Store } from './schemas.js';
 const RECHECK_INTERVAL_MINUTES = 10;
 const RECHECK_BATCH_SIZE = 50;
 
+async function endSubscription(
+  context: AppContext,
+  key: SubscriptionKey,
+  checkedAt: Date,
+): Promise<void> {
+  const ownerId = await findSubscriptionOwnerId(context.pool, key);
+  if (ownerId) {
+    await changeEntitlements(context, [ownerId], (client) =>
+      deactivateSubscription(client, key, checkedAt),
+    );
+  }
+}
+
 /**
  * Saves the state that the store reports now, and returns whether it knows the subscription.
  *
@@ -34,13 +47,17 @@ async function refreshSubscription(
   const subscription = await callStore(context, key.store, (verifier) =>
     verifier.fetchSubscription(key.purchaseId),
   );
-  const accountToken = idSchema.safeParse(subscription?.accountToken);
-  const buyerId = accountToken.success ? await findUserId(context.pool, accountToken.data) : null;
+  if (!subscription) {
+    await endSubscription(context, key, checkedAt);
+    return false;
+  }
+
+  const { plan, status, expiresAt, accountToken, replacedPurchaseId } = subscription;
+  const accountId = idSchema.safeParse(accountToken);
+  const buyerId = accountId.success ? await findUserId(context.pool, accountId.data) : null;
   const previousOwnerId = await findSubscriptionOwnerId(context.pool, key);
   const userId = buyerId ?? previousOwnerId ?? claimantId;
-
-  if (subscription && userId) {
-    const { plan, status, expiresAt } = subscription;
+  if (userId) {
     const nextCheckAt = isRenewable(status)
       ? max([expiresAt, addMinutes(checkedAt, RECHECK_INTERVAL_MINUTES)])
       : null;
@@ -48,12 +65,12 @@ async function refreshSubscription(
     await changeEntitlements(context, [userId, previousOwnerId ?? userId], (client) =>
       saveSubscription(client, { ...update, shouldReplaceOwner: buyerId !== null }),
     );
-  } else if (previousOwnerId) {
-    await changeEntitlements(context, [previousOwnerId], (client) =>
-      deactivateSubscription(client, key, checkedAt),
-    );
   }
-  return subscription !== null;
+  // An unpaid replacement leaves the earlier subscription in force.
+  if (replacedPurchaseId && status !== 'inactive') {
+    await endSubscription(context, { ...key, purchaseId: replacedPurchaseId }, checkedAt);
+  }
+  return true;
 }
 
 /** A receipt only identifies a subscription, so replaying it after a refund grants nothing. */
