@@ -1,3 +1,41 @@
+import type { ApiSchemas } from '../../api/types';
+import { deviceTimeZone } from '../../domain/timeZone';
+import { selectIsForeground } from '../connection/selectors';
+import { resourceChanged, socketConnected } from '../events';
+import { requestDelivered, requestRejected } from '../outbox/slice';
+import { selectActivePairingId } from '../pairing/selectors';
 import type { AppStartListening } from '../types';
+import { OUTBOX_KIND, receiptReceived } from './slice';
+import { fetchEncouragements, reportRejection } from './thunks';
 
-export function addEncouragementsListeners(_startListening: AppStartListening): void {}
+export function addEncouragementsListeners(startListening: AppStartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      socketConnected.match(action) ||
+      (resourceChanged.match(action) && action.payload === 'encouragements') ||
+      (selectIsForeground(state) &&
+        selectActivePairingId(state) !== selectActivePairingId(previousState)),
+    effect: (_action, { dispatch }) => dispatch(fetchEncouragements()),
+  });
+
+  startListening({
+    actionCreator: requestDelivered,
+    effect: async ({ payload }, { dispatch, getState, extra: { clock } }) => {
+      const { kind, pairingId } = payload.item;
+      if (kind !== OUTBOX_KIND || pairingId !== selectActivePairingId(getState())) return;
+      const receipt = payload.response as ApiSchemas['EncouragementReceipt'];
+      dispatch(receiptReceived({ ...receipt, date: deviceTimeZone.getDate(clock.getTime()) }));
+      // A page that was requested before the send would replace the list without this item.
+      await dispatch(fetchEncouragements());
+    },
+  });
+
+  startListening({
+    actionCreator: requestRejected,
+    effect: async ({ payload }, { dispatch }) => {
+      if (payload.item.kind !== OUTBOX_KIND) return;
+      dispatch(reportRejection(payload.code));
+      await dispatch(fetchEncouragements());
+    },
+  });
+}
