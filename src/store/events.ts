@@ -14,10 +14,10 @@ export const clockTicked = createAction<number>('app/clockTicked');
 /** The WebSocket is authenticated. Messages may have been missed, so server state is refetched. */
 export const socketConnected = createAction('app/socketConnected');
 
+export type Resource = 'pairing' | 'consent' | 'entitlement' | 'encouragements';
+
 /** The server reported a change of the named resource. */
-export const resourceChanged = createAction<
-  'pairing' | 'consent' | 'entitlement' | 'encouragements'
->('app/resourceChanged');
+export const resourceChanged = createAction<Resource>('app/resourceChanged');
 
 /** `previousAccountId` owned the phone's data before; it is null on the phone's first sign-in. */
 export const signedIn = createAction<{ accountId: string; previousAccountId: string | null }>(
