@@ -1,3 +1,4 @@
+import { addAccountListeners } from './account/listeners';
 import { addBillingListeners } from './billing/listeners';
 import { addClockListeners } from './clock/listeners';
 import { addCompanionListeners } from './companion/listeners';
@@ -21,6 +22,7 @@ import type { AppStartListening } from './types';
 
 export function addListeners(startListening: AppStartListening): void {
   addClockListeners(startListening);
+  addAccountListeners(startListening);
   addBillingListeners(startListening);
   addCompanionListeners(startListening);
   addConnectionListeners(startListening);

@@ -1,4 +1,5 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { accountPersistence, accountReducer, type AccountState } from './account/slice';
 import { billingReducer, type BillingState } from './billing/slice';
 import { clockReducer, type ClockState } from './clock/slice';
 import { companionPersistence, companionReducer, type CompanionState } from './companion/slice';
@@ -37,6 +38,7 @@ import { stridePersistence, strideReducer, type StrideState } from './stride/sli
 import type { PersistSlice } from './persistence';
 
 export interface RootState {
+  account: AccountState;
   billing: BillingState;
   clock: ClockState;
   companion: CompanionState;
@@ -60,6 +62,7 @@ export interface RootState {
 
 export function createRootReducer(persistSlice: PersistSlice): Reducer<RootState> {
   return combineReducers({
+    account: persistSlice('account', accountReducer, accountPersistence),
     billing: billingReducer,
     clock: clockReducer,
     companion: persistSlice('companion', companionReducer, companionPersistence),
