@@ -5,6 +5,7 @@ import { addListeners } from './addListeners';
 import { updateCurrentTime } from './clock/thunks';
 import { toastRequested } from './events';
 import { restoreStore } from './lifecycle';
+import { handleLocationFixes } from './location/tasks';
 import { createSlicePersister } from './persistence';
 import { createRootReducer } from './rootReducer';
 import type { AppDispatch, AppStartListening, AppStore, AppThunk, RootState } from './types';
@@ -18,8 +19,9 @@ export interface AppRuntime {
   runTask(thunk: AppThunk<unknown>): Promise<void>;
 }
 
+const WRITE_ERROR_REPORT_INTERVAL_MS = 5 * 60_000;
 const STORAGE_ERROR_MESSAGE =
-  'Alongside couldn’t save to this phone. Free up some space and reopen the app.';
+  'Alongside couldn’t save to this phone. Free up some space so that nothing is lost.';
 
 export function createAppRuntime(services: Services): AppRuntime {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
@@ -28,10 +30,11 @@ export function createAppRuntime(services: Services): AppRuntime {
   });
   addListeners(listeners.startListening);
 
-  let hasReportedWriteError = false;
+  let nextWriteErrorReportTime = 0;
   function handleWriteError(error: Error): void {
-    if (hasReportedWriteError) return;
-    hasReportedWriteError = true;
+    const currentTime = services.clock.getTime();
+    if (currentTime < nextWriteErrorReportTime) return;
+    nextWriteErrorReportTime = currentTime + WRITE_ERROR_REPORT_INTERVAL_MS;
     services.crashReporter.reportError(error);
     store.dispatch(toastRequested({ message: STORAGE_ERROR_MESSAGE, tone: 'error' }));
   }
@@ -53,18 +56,21 @@ export function createAppRuntime(services: Services): AppRuntime {
   }).then(() => store.dispatch(restoreStore()));
   const persistor = persistStore(store, null, () => resolveRehydration());
 
+  async function runTask(thunk: AppThunk<unknown>): Promise<void> {
+    await restoration;
+    store.dispatch(updateCurrentTime());
+    try {
+      await store.dispatch(thunk);
+    } finally {
+      await persistor.flush();
+    }
+  }
+  services.location.setFixHandler((fixes) => runTask(handleLocationFixes(fixes)));
+
   return {
     store,
     startListening: listeners.startListening,
     waitUntilRestored: () => restoration,
-    async runTask(thunk) {
-      await restoration;
-      store.dispatch(updateCurrentTime());
-      try {
-        await store.dispatch(thunk);
-      } finally {
-        await persistor.flush();
-      }
-    },
+    runTask,
   };
 }

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import type { FallbackProps } from '../components/recovery/ErrorBoundary';
+import { EmptyState, Screen } from '../components/ui';
+
+export function RecoveryScreen({ onRetry }: FallbackProps): ReactElement {
+  return (
+    <Screen gradientTone="self">
+      <EmptyState
+        icon="bandage"
+        title="Alongside tripped"
+        message="Something went wrong on that screen. Your steps and walks are still on this phone."
+        action={{ label: 'Back to Alongside', onPress: onRetry }}
+      />
+    </Screen>
+  );
+}
