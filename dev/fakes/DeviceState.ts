@@ -1,3 +1,6 @@
+/** The storage key under which the dev entry keeps the values. */
+export const DEVICE_STATE_KEY = 'dev/deviceState';
+
 /**
  * State that a real phone keeps outside the app, such as permissions and health samples. It
  * outlives an app restart: a page reload in the preview, or a second runtime in a test.

@@ -4,6 +4,7 @@ import type { DeviceState } from './DeviceState';
 export interface FakeClock extends Clock {
   advanceTime(durationMs: number): void;
   setTime(time: number): void;
+  getOffsetMs(): number;
 }
 
 /** A running clock with an adjustable offset from the system clock. */
@@ -13,5 +14,6 @@ export function createFakeClock(deviceState: DeviceState): FakeClock {
     getTime: () => Date.now() + getOffsetMs(),
     advanceTime: (durationMs) => deviceState.setValue('clockOffsetMs', getOffsetMs() + durationMs),
     setTime: (time) => deviceState.setValue('clockOffsetMs', time - Date.now()),
+    getOffsetMs,
   };
 }
