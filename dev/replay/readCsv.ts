@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
-/** A fault in the arguments or the input file. The command prints it without a stack trace. */
+/** A fault in the input file. */
 export class InputError extends Error {}
 
 export interface CsvRow<Column extends string> {

@@ -10,8 +10,8 @@ import { createValueError, InputError, readCsv, type CsvRow } from './readCsv';
 
 const MORNING_OFFSET_MS = 9 * millisecondsInHour;
 const VALID_DATES: DateRange = { from: '1970-01-01', to: '2099-12-31' };
-// A numeric date that ends with the year is refused, because 01/02/2024 is ambiguous.
-const DATE_PATTERNS = ['y-M-d', 'y/M/d', 'y.M.d', 'd MMMM y', 'd-MMM-y', 'MMMM d, y'];
+const DATE_PATTERNS = ['y-M-d', 'd MMMM y', 'd-MMM-y', 'MMMM d, y'];
+const YEAR_LAST_PATTERNS = ['d-M-y', 'M-d-y'];
 
 type StepRow = CsvRow<'date' | 'steps'>;
 
@@ -21,25 +21,30 @@ export interface StepReplayResult {
   bestStreak: number;
 }
 
-function parseDate(row: StepRow): IsoDate {
-  const text = row.values.date.replace(/[T ]0?0:00(:00)?$/, '');
-  const date = DATE_PATTERNS.map((pattern) => parse(text, pattern, 0))
+function parseDate(row: StepRow, patterns: string[]): IsoDate | undefined {
+  const text = row.values.date.replace(/[T ]0?0:00(:00)?$/, '').replace(/[/.]/g, '-');
+  return patterns
+    .map((pattern) => parse(text, pattern, 0))
     .filter(isValid)
-    .map((parsedDate) => deviceTimeZone.getDate(parsedDate.getTime()))
-    .find((candidate) => isDateInRange(candidate, VALID_DATES));
-  if (!date)
-    throw createValueError(
-      row,
-      'date',
-      `YYYY-MM-DD, from ${VALID_DATES.from} to ${VALID_DATES.to}`,
-    );
-  return date;
+    .map((date) => deviceTimeZone.getDate(date.getTime()))
+    .find((date) => isDateInRange(date, VALID_DATES));
+}
+
+/** 01/02/2024 is ambiguous, so a year-last form counts only if exactly one order fits all rows. */
+function listDatePatterns(rows: StepRow[]): string[] {
+  const matchingPatterns = YEAR_LAST_PATTERNS.filter((pattern) =>
+    rows.every((row) => parseDate(row, [pattern])),
+  );
+  return matchingPatterns.length === 1 ? matchingPatterns : DATE_PATTERNS;
 }
 
 function parseSteps(row: StepRow): number | null {
-  if (row.values.steps === '') return null;
-  const steps = parseWholeNumber(row.values.steps.replace(/[.,]00?$/, ''));
-  if (steps === null || steps > MAX_DAILY_STEPS) {
+  const text = row.values.steps;
+  if (text === '') return null;
+  const steps = /^\d(\.\d+)?e\+?\d+$/i.test(text)
+    ? Number(text)
+    : parseWholeNumber(text.replace(/[.,]00?$/, ''));
+  if (steps === null || !Number.isInteger(steps) || steps > MAX_DAILY_STEPS) {
     throw createValueError(row, 'steps', `empty or an integer from 0 to ${MAX_DAILY_STEPS}`);
   }
   return steps;
@@ -48,8 +53,17 @@ function parseSteps(row: StepRow): number | null {
 /** Applies the day and streak rules to a `date,steps` CSV, as of the morning after its last date. */
 export function replaySteps(csvText: string, goal: number): StepReplayResult {
   const stepsByDate = new Map<IsoDate, number | null>();
-  for (const row of readCsv(csvText, ['date', 'steps'])) {
-    const date = parseDate(row);
+  const rows = readCsv(csvText, ['date', 'steps']);
+  const datePatterns = listDatePatterns(rows);
+  for (const row of rows) {
+    const date = parseDate(row, datePatterns);
+    if (!date) {
+      throw createValueError(
+        row,
+        'date',
+        `YYYY-MM-DD from ${VALID_DATES.from} to ${VALID_DATES.to}`,
+      );
+    }
     if (stepsByDate.has(date)) throw createValueError(row, 'date', 'unique');
     stepsByDate.set(date, parseSteps(row));
   }
