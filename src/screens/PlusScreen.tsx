@@ -13,6 +13,7 @@ import { Button, ConfirmSheet, Screen, showToast, useIsCompact } from '../compon
 import { useServices } from '../contexts/ServicesContext';
 import type { Plan } from '../domain/entitlement';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { usePartnerName } from '../hooks/usePartnerName';
 import { useSignedInDispatch } from '../hooks/useSignedInDispatch';
 import type { RootScreenProps } from '../navigation/types';
 import {
@@ -24,7 +25,6 @@ import { purchaseStatusDismissed } from '../store/billing/slice';
 import { loadOffers, purchasePlan, restorePurchase } from '../store/billing/thunks';
 import { selectCurrentTime } from '../store/clock/slice';
 import { selectEntitlement } from '../store/entitlement/selectors';
-import { selectPartner } from '../store/partner/selectors';
 
 /** Above this text scale a pinned footer would leave no room for the content. */
 const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
@@ -39,7 +39,7 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElemen
   const dispatchSignedIn = useSignedInDispatch();
   const entitlement = useAppSelector(selectEntitlement);
   const currentTime = useAppSelector(selectCurrentTime);
-  const partnerName = useAppSelector(selectPartner)?.displayName ?? null;
+  const partnerName = usePartnerName();
   const offers = useAppSelector(selectOffers);
   const status = useAppSelector(selectPurchaseStatus);
   const isBusy = useAppSelector(selectIsBillingBusy);
