@@ -1,14 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
+import { ConfigError, throwConnectionError } from '../src/config/ConfigError.js';
+import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from '../src/database/migrations.js';
 import type { Database } from '../src/database/query.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
-const MIGRATIONS_TABLE = 'pgmigrations';
 const CONNECTION_TIMEOUT_MS = 10_000;
-
-class DatabaseUnreachableError extends Error {}
 
 export interface ManagedDatabase {
   name: string;
@@ -16,19 +13,10 @@ export interface ManagedDatabase {
   drop(): Promise<void>;
 }
 
-/** Reports an unreachable database in one line and exits. Rethrows any other error. */
-export function exitIfDatabaseUnreachable(error: unknown): never {
-  if (error instanceof DatabaseUnreachableError) {
-    console.error(error.message);
-    process.exit(1);
-  }
-  throw error;
-}
-
 function getServerUrl(): URL {
   const { DATABASE_URL: serverUrl = '' } = process.env;
   if (!URL.canParse(serverUrl)) {
-    throw new DatabaseUnreachableError(
+    throw new ConfigError(
       'Set DATABASE_URL to a role that may create databases: postgres://user:password@localhost:5432/postgres',
     );
   }
@@ -40,11 +28,7 @@ async function queryServer(text: string, values?: unknown[]): Promise<pg.QueryRe
     connectionString: getServerUrl().href,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new DatabaseUnreachableError(
-      `Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`,
-    );
-  });
+  await client.connect().catch(throwConnectionError);
   try {
     return await client.query(text, values);
   } finally {

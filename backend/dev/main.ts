@@ -1,16 +1,12 @@
 import { parseArgs } from 'node:util';
 import { DEFAULT_SETTINGS, type Settings } from '../src/AppContext.js';
 import { createSmsGatewaySender, createSmtpSender } from '../src/auth/smtpSender.js';
+import { exitOnConfigError } from '../src/config/ConfigError.js';
 import { createApp } from '../src/createApp.js';
 import { createPool } from '../src/database/pool.js';
 import { createLogger } from '../src/logger.js';
 import { waitForShutdownSignal } from '../src/shutdownSignal.js';
-import {
-  createTemporaryDatabase,
-  exitIfDatabaseUnreachable,
-  findOrCreateDatabase,
-  migrateDatabase,
-} from './databases.js';
+import { createTemporaryDatabase, findOrCreateDatabase, migrateDatabase } from './databases.js';
 import { createFakePurchaseVerifier } from './fakePurchaseVerifier.js';
 import { createFakePushSender } from './fakePushSender.js';
 import { SMS_GATEWAY_ADDRESS, startInbox } from './inbox.js';
@@ -30,7 +26,7 @@ const { values: options } = parseArgs({
 const shutdownSignal = waitForShutdownSignal();
 const database = await (
   options.throwaway ? createTemporaryDatabase() : findOrCreateDatabase('alongside_dev')
-).catch(exitIfDatabaseUnreachable);
+).catch(exitOnConfigError);
 await migrateDatabase(database.url);
 
 const logger = createLogger('warn', process.stderr);

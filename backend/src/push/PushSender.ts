@@ -1,6 +1,8 @@
 import type { PushData, PushToken } from './schemas.js';
 
 export const PUSH_TIMEOUT_MS = 5000;
+/** How long the push service holds a message for a phone that is offline. */
+export const PUSH_TTL_SECONDS = 3600;
 
 export interface PushMessage extends PushToken {
   title: string;

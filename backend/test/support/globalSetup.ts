@@ -1,12 +1,9 @@
-import {
-  createTemporaryDatabase,
-  exitIfDatabaseUnreachable,
-  migrateDatabase,
-} from '../../dev/databases.js';
+import { createTemporaryDatabase, migrateDatabase } from '../../dev/databases.js';
+import { exitOnConfigError } from '../../src/config/ConfigError.js';
 
 /** Migrates one template database, which each test file copies. */
 export async function setup(project) {
-  const template = await createTemporaryDatabase().catch(exitIfDatabaseUnreachable);
+  const template = await createTemporaryDatabase().catch(exitOnConfigError);
   try {
     await migrateDatabase(template.url);
   } catch (error) {
