@@ -21,7 +21,7 @@ export interface LiveRouteRelay {
   getPoints(consent: Consent, now: Date): Coordinates[];
   deleteRoute(userId: string): void;
   deleteExpiredPoints(now: Date): void;
-  countRoutes(): number;
+  countPoints(): number;
   clear(): void;
 }
 
@@ -89,7 +89,9 @@ export function createLiveRouteRelay(): LiveRouteRelay {
       }
     },
 
-    countRoutes: () => routesByUserId.size,
+    countPoints() {
+      return [...routesByUserId.values()].reduce((count, route) => count + route.points.length, 0);
+    },
 
     clear() {
       routesByUserId.clear();

@@ -69,7 +69,7 @@ it('holds no route while liveRoute is off', async () => {
   const location = await publishNextPoint({ walker, socket }, WAYPOINT);
 
   expect(location.liveRoutePoints).toEqual([]);
-  expect(server.context.liveRouteRelay.countRoutes()).toBe(0);
+  expect(server.context.liveRouteRelay.countPoints()).toBe(0);
 });
 
 it('leaves out points published before liveRoute was last turned on', async () => {
@@ -124,8 +124,8 @@ it.each([
 
   await sendDowngrade(couple);
 
-  await expect.poll(() => server.context.liveRouteRelay.countRoutes()).toBe(0);
-  await expect.poll(() => peer.context.liveRouteRelay.countRoutes()).toBe(0);
+  await expect.poll(() => server.context.liveRouteRelay.countPoints()).toBe(0);
+  await expect.poll(() => peer.context.liveRouteRelay.countPoints()).toBe(0);
 });
 
 it('does not serve a route that consent cleared if the process missed the event', async () => {
@@ -142,7 +142,7 @@ it('deletes the route in the sweep 2 hours after its last point', async () => {
 
   await sweepLocations(server.context);
 
-  expect(server.context.liveRouteRelay.countRoutes()).toBe(0);
+  expect(server.context.liveRouteRelay.countPoints()).toBe(0);
 });
 
 it('keeps only the newest points of a long route', () => {
