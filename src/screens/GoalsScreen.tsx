@@ -1,6 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import { useForm, useWatch, type ResolverResult } from 'react-hook-form';
 
 import {
   Button,
@@ -29,7 +29,7 @@ const SUGGESTED_DAILY_GOALS = [5_000, 7_000, 10_000].map((value) => ({
   label: formatNumber(value),
 }));
 
-const resolveGoals: Resolver<GoalFields, unknown, Goals> = (fields) => {
+function resolveGoals(fields: GoalFields): ResolverResult<GoalFields, Goals> {
   const daily = parseGoal(fields.daily, 'daily');
   const weekly = parseGoal(fields.weekly, 'weekly');
   if (daily.isValid && weekly.isValid) {
@@ -42,7 +42,7 @@ const resolveGoals: Resolver<GoalFields, unknown, Goals> = (fields) => {
       ...(!weekly.isValid && { weekly: { type: 'validate', message: weekly.message } }),
     },
   };
-};
+}
 
 export function GoalsScreen({ navigation }: RootScreenProps<'Goals'>): ReactElement {
   const dispatch = useAppDispatch();

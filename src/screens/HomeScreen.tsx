@@ -1,6 +1,152 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 
-export function HomeScreen(): ReactElement {
-  return <View />;
+import { StepsUnavailableNotice } from '../components/account/StepsUnavailableNotice';
+import { EncourageButton } from '../components/encouragements/EncourageButton';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { PairingPromptCard } from '../components/home/PairingPromptCard';
+import { PartnerCard } from '../components/home/PartnerCard';
+import { TodayCard } from '../components/home/TodayCard';
+import { NoticeList } from '../components/sharing/NoticeList';
+import { SharingBanner } from '../components/sharing/SharingBanner';
+import { Notice, Screen } from '../components/ui';
+import { isGoalMet } from '../domain/days';
+import { formatDate, formatTime } from '../domain/formatTimes';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useEncouragementSender } from '../hooks/useEncouragementSender';
+import { useLocationNotices } from '../hooks/useLocationNotices';
+import { usePairingPrompt } from '../hooks/usePairingPrompt';
+import { useRefreshProgress } from '../hooks/useRefreshProgress';
+import { useSharingSummary } from '../hooks/useSharingSummary';
+import type { TabScreenProps } from '../navigation/types';
+import { selectCurrentTime } from '../store/clock/slice';
+import { selectIsForeground, selectIsOffline } from '../store/connection/selectors';
+import { selectPartner, selectPartnerToday } from '../store/partner/selectors';
+import type { Partner } from '../store/partner/slice';
+import { selectPartnerLocation } from '../store/partnerLocation/selectors';
+import { selectProfile } from '../store/profile/selectors';
+import { openStepSettings } from '../store/profile/thunks';
+import { selectIsSignedIn } from '../store/session/selectors';
+import {
+  selectAreStepsUnavailable,
+  selectPersonalStreak,
+  selectShiftedDayEnd,
+  selectStepPermission,
+  selectToday,
+  selectWeekProgress,
+} from '../store/steps/selectors';
+import { goalCelebrated } from '../store/steps/slice';
+
+function NoticeSection(): ReactElement {
+  const dispatch = useAppDispatch();
+  const locationNotices = useLocationNotices();
+  const { stepSource } = useAppSelector(selectProfile);
+  const areStepsUnavailable = useAppSelector(selectAreStepsUnavailable);
+  const stepPermission = useAppSelector(selectStepPermission);
+  const shiftedDayEnd = useAppSelector(selectShiftedDayEnd);
+  const isSyncPaused = useAppSelector((state) => selectIsSignedIn(state) && selectIsOffline(state));
+
+  return (
+    <>
+      <NoticeList notices={locationNotices} />
+      {areStepsUnavailable && stepSource !== 'none' && (
+        <StepsUnavailableNotice
+          source={stepSource}
+          isMissing={stepPermission === 'unavailable'}
+          onOpenSettings={() => dispatch(openStepSettings())}
+        />
+      )}
+      {isSyncPaused && (
+        <Notice
+          icon="cloud-offline-outline"
+          message="You’re offline. Your steps will sync later."
+        />
+      )}
+      {shiftedDayEnd !== null && (
+        <Notice
+          icon="airplane-outline"
+          title={`Today ends at ${formatTime(shiftedDayEnd)} on ${formatDate(shiftedDayEnd, 'weekday')}`}
+          message="Your time zone changed. Every step still counts once."
+        />
+      )}
+    </>
+  );
+}
+
+function TodaySection(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isForeground = useAppSelector(selectIsForeground);
+  const today = useAppSelector(selectToday);
+  const week = useAppSelector(selectWeekProgress);
+  const streak = useAppSelector(selectPersonalStreak);
+  const partnerToday = useAppSelector(selectPartnerToday);
+  const hasPartnerRing = useAppSelector((state) => selectPartner(state)?.areStepsHidden === false);
+  const isCelebrated = useAppSelector((state) => state.steps.celebratedDate === today.date);
+  const partnerProgress = partnerToday ? (partnerToday.steps ?? 0) / partnerToday.goal : 0;
+
+  const endCelebration = useCallback(
+    () => dispatch(goalCelebrated(today.date)),
+    [dispatch, today.date],
+  );
+
+  return (
+    <TodayCard
+      today={today}
+      week={week}
+      streak={streak}
+      partnerProgress={hasPartnerRing ? partnerProgress : undefined}
+      isCelebrating={isGoalMet(today) && !isCelebrated && isFocused && isForeground}
+      onCelebrationEnd={endCelebration}
+    />
+  );
+}
+
+function PartnerSection({ partner }: { partner: Partner }): ReactElement {
+  const navigation = useNavigation();
+  const currentTime = useAppSelector(selectCurrentTime);
+  const today = useAppSelector(selectPartnerToday);
+  const location = useAppSelector(selectPartnerLocation);
+  const encouragementSender = useEncouragementSender(partner.displayName);
+
+  return (
+    <PartnerCard
+      displayName={partner.displayName}
+      today={today}
+      areStepsHidden={partner.areStepsHidden}
+      stepsAgeMs={partner.stepsUpdatedAt === null ? null : currentTime - partner.stepsUpdatedAt}
+      coupleStreak={partner.coupleStreak}
+      location={location}
+      encourageButton={<EncourageButton size="small" {...encouragementSender} />}
+      onOpenLocation={() => navigation.navigate('PartnerLive')}
+    />
+  );
+}
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const refreshProgress = useRefreshProgress();
+  const pairingPrompt = usePairingPrompt();
+  const sharingSummary = useSharingSummary();
+  const currentTime = useAppSelector(selectCurrentTime);
+  const partner = useAppSelector(selectPartner);
+  const { displayName } = useAppSelector(selectProfile);
+
+  return (
+    <Screen onRefresh={refreshProgress}>
+      <HomeHeader
+        currentTime={currentTime}
+        displayName={displayName}
+        onOpenAccount={() => navigation.navigate('Account')}
+      />
+      <NoticeSection />
+      <TodaySection />
+      {partner ? <PartnerSection partner={partner} /> : <PairingPromptCard {...pairingPrompt} />}
+      {sharingSummary && (
+        <SharingBanner
+          summary={sharingSummary}
+          onPress={() => navigation.navigate('SharingSettings')}
+        />
+      )}
+    </Screen>
+  );
 }

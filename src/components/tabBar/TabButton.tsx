@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { radius, useTheme } from '../../theme';
 import { Icon, Text, Touchable, type IconName } from '../ui';
 
 interface TabButtonProps {
@@ -9,6 +9,7 @@ interface TabButtonProps {
   icon: IconName;
   selectedIcon: IconName;
   isSelected: boolean;
+  unreadCount: number;
   onPress: () => void;
 }
 
@@ -17,6 +18,7 @@ export function TabButton({
   icon,
   selectedIcon,
   isSelected,
+  unreadCount,
   onPress,
 }: TabButtonProps): ReactElement {
   const { colors, tones } = useTheme();
@@ -24,6 +26,7 @@ export function TabButton({
   return (
     <Touchable
       role="tab"
+      aria-label={unreadCount > 0 ? `${label}, ${unreadCount} new` : label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
@@ -31,7 +34,17 @@ export function TabButton({
       onPress={onPress}
       style={styles.tab}
     >
-      <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+      <View>
+        <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+        {unreadCount > 0 && (
+          <View
+            style={[
+              styles.dot,
+              { backgroundColor: tones.partner.graphic, borderColor: colors.surface },
+            ]}
+          />
+        )}
+      </View>
       <Text variant="micro" maxFontSizeMultiplier={1.15} numberOfLines={1} style={{ color }}>
         {label}
       </Text>
@@ -41,4 +54,13 @@ export function TabButton({
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, minHeight: 50 },
+  dot: {
+    position: 'absolute',
+    top: -1,
+    right: -4,
+    width: 13,
+    height: 13,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+  },
 });
