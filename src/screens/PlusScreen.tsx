@@ -14,7 +14,7 @@ import { useServices } from '../contexts/ServicesContext';
 import type { Plan } from '../domain/entitlement';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { usePartnerName } from '../hooks/usePartnerName';
-import { useSignedInDispatch } from '../hooks/useSignedInDispatch';
+import { useRequireSignIn } from '../hooks/useRequireSignIn';
 import type { RootScreenProps } from '../navigation/types';
 import {
   selectIsBillingBusy,
@@ -36,7 +36,7 @@ function showOpenError(): void {
 export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElement {
   const { billing, config } = useServices();
   const dispatch = useAppDispatch();
-  const dispatchSignedIn = useSignedInDispatch();
+  const requireSignIn = useRequireSignIn('subscription');
   const entitlement = useAppSelector(selectEntitlement);
   const currentTime = useAppSelector(selectCurrentTime);
   const partnerName = usePartnerName();
@@ -74,7 +74,7 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElemen
           offer={offer}
           store={billing.store}
           status={status}
-          onPress={() => dispatchSignedIn(purchasePlan(plan))}
+          onPress={() => requireSignIn(() => dispatch(purchasePlan(plan)))}
         />
       )}
       {subscription && (
@@ -93,7 +93,9 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElemen
         />
       )}
       <PlusLinks
-        onRestore={subscription ? undefined : () => dispatchSignedIn(restorePurchase())}
+        onRestore={
+          subscription ? undefined : () => requireSignIn(() => dispatch(restorePurchase()))
+        }
         isRestoring={status === 'restoring'}
         onOpenTerms={() => Linking.openURL(config.termsUrl).catch(showOpenError)}
         onOpenPrivacy={() => Linking.openURL(config.privacyUrl).catch(showOpenError)}
