@@ -10,6 +10,7 @@ import { createTemporaryDatabase, findOrCreateDatabase, migrateDatabase } from '
 import { createFakePurchaseVerifier } from './fakePurchaseVerifier.js';
 import { createFakePushSender } from './fakePushSender.js';
 import { SMS_GATEWAY_ADDRESS, startInbox } from './inbox.js';
+import { locationCountsRoute } from './locationCountsRoute.js';
 import { devMiddleware, listLanAddresses, LOOPBACK_ADDRESS } from './network.js';
 import { createOffsetClock } from './offsetClock.js';
 import { createDevRoutes } from './routes.js';
@@ -58,7 +59,11 @@ const app = createApp(
   },
   {
     middleware: devMiddleware,
-    routes: [...createDevRoutes({ clock, inbox, pushSender }), purchaseVerifier.route],
+    routes: [
+      ...createDevRoutes({ clock, inbox, pushSender }),
+      purchaseVerifier.route,
+      locationCountsRoute,
+    ],
   },
 );
 
