@@ -1,5 +1,6 @@
 import { syncUnfinishedPurchase } from './billing/thunks';
 import { updateCurrentTime } from './clock/thunks';
+import { publishCompanionSnapshot } from './companion/thunks';
 import { fetchEntitlement } from './entitlement/thunks';
 import { storeRestored } from './events';
 import { syncSharing } from './location/tasks';
@@ -31,5 +32,6 @@ export function syncInBackground(): AppThunk<Promise<void>> {
       dispatch(syncUnfinishedPurchase()),
     ]);
     await dispatch(showGoalAlert());
+    await dispatch(publishCompanionSnapshot());
   };
 }
