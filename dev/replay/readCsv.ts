@@ -34,7 +34,7 @@ export function readCsv<Column extends string>(
   const header = findHeader(lines, columns);
   try {
     // Blank lines stand in for those up to the header, so that line numbers match the file.
-    return parse<CsvRow<Column>, Record<Column, string>>(
+    return parse<CsvRow<string>, Record<string, string>>(
       lines.fill('', 0, header.lineNumber).join('\n'),
       {
         columns: header.names.map(

@@ -9,7 +9,7 @@ const KIRITIMATI = createTimeZone('Pacific/Kiritimati');
 const PAGO_PAGO = createTimeZone('Pacific/Pago_Pago');
 
 function rollOverAt(days, time, timeZone = UTC) {
-  return rollOverDays(days, Date.parse(time), 7_000, timeZone);
+  return rollOverDays(days, Date.parse(time), 5_000, timeZone);
 }
 
 function listDurationsInHours(days) {
@@ -24,7 +24,12 @@ describe('rollOverDays', () => {
   });
 
   it('starts the next day at midnight, with the current goal and no count', () => {
-    const days = rollOverAt(createDays('2026-03-02', [100]), '2026-03-03T00:00Z');
+    const days = rollOverDays(
+      createDays('2026-03-02', [100]),
+      Date.parse('2026-03-03'),
+      7_000,
+      UTC,
+    );
 
     expect(days).toMatchObject([
       { date: '2026-03-02', goal: 5_000, steps: 100 },

@@ -7,10 +7,12 @@ import { selectProfile } from '../profile/selectors';
 import type { AppStartListening, AppThunk, RootState } from '../types';
 import { mergeAccountHistory, switchDaysOwner } from './history';
 import { refreshSteps, refreshToday, updateToday } from './thunks';
-import { completeStepUpload, enqueueStepUpload } from './upload';
+import { completeStepUpload, discardStepUpload, enqueueStepUpload } from './upload';
 
 /** Between full reads only today is read, because Health Connect limits the rate of reads. */
 const FULL_READ_INTERVAL_MS = 5 * 60_000;
+
+const isRequestSettled = isAnyOf(requestDelivered, requestRejected);
 
 function selectObservedSource(state: RootState): CountSource | 'none' {
   return selectIsForeground(state) ? selectProfile(state).stepSource : 'none';
@@ -30,6 +32,12 @@ export function addStepsListeners(startListening: AppStartListening): void {
   startListening({
     matcher: isAnyOf(storeRestored, signedIn),
     effect: (_action, { dispatch }) => dispatch(switchDaysOwner()),
+  });
+
+  // The history merge of each sign-in decides anew which days the server lacks.
+  startListening({
+    actionCreator: signedIn,
+    effect: (_action, { dispatch }) => dispatch(discardStepUpload()),
   });
 
   startListening({
@@ -72,9 +80,11 @@ export function addStepsListeners(startListening: AppStartListening): void {
   });
 
   startListening({
-    predicate: isAnyOf(requestDelivered, requestRejected),
-    effect: ({ payload: { item } }, { dispatch }) => {
-      if (item.request.route === 'PUT /steps') dispatch(completeStepUpload(item.request));
+    matcher: isRequestSettled,
+    effect: (action, { dispatch }) => {
+      if (isRequestSettled(action) && action.payload.item.request.route === 'PUT /steps') {
+        dispatch(completeStepUpload(action.payload.item.request));
+      }
     },
   });
 }

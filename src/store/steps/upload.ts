@@ -1,6 +1,8 @@
 import { serializeDay } from '../../api/days';
 import type { ApiRequest } from '../../api/types';
 import type { DayRecord } from '../../domain/days';
+import { selectPendingItems } from '../outbox/selectors';
+import { requestDiscarded } from '../outbox/slice';
 import { enqueueRequest } from '../outbox/thunks';
 import type { AppThunk } from '../types';
 import { selectDays } from './selectors';
@@ -37,6 +39,12 @@ export function enqueueStepUpload(): AppThunk {
         rejectionMessage: REJECTION_MESSAGE,
       }),
     );
+  };
+}
+
+export function discardStepUpload(): AppThunk {
+  return (dispatch, getState) => {
+    for (const { id } of selectPendingItems(getState(), STEPS_KIND)) dispatch(requestDiscarded(id));
   };
 }
 
