@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { EncourageButton } from '../components/encouragements/EncourageButton';
 import {
   describeLocationAge,
   describePartnerLocation,
@@ -12,6 +13,7 @@ import { MapPlaceholder } from '../components/location/MapPlaceholder';
 import { PartnerLocationHeader } from '../components/location/PartnerLocationHeader';
 import { EmptyState, Notice, RingIllustration, Screen, Text } from '../components/ui';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useEncouragementSender } from '../hooks/useEncouragementSender';
 import { usePartnerName } from '../hooks/usePartnerName';
 import type { RootScreenProps } from '../navigation/types';
 import { selectCurrentTime } from '../store/clock/slice';
@@ -30,6 +32,7 @@ const MAX_ILLUSTRATION_SIZE = 176;
 function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactElement {
   const mapInsets = useMapInsets();
   const theme = useTheme();
+  const encouragementSender = useEncouragementSender(name);
   const location = useAppSelector(selectPartnerLocation);
   const currentTime = useAppSelector(selectCurrentTime);
   const isViewerOffline = useAppSelector(selectIsOffline);
@@ -62,6 +65,7 @@ function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactE
       }
       footer={
         <>
+          <EncourageButton {...encouragementSender} />
           <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
             In an emergency, call your local emergency number.
           </Text>
