@@ -1,6 +1,7 @@
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import type { SharingMode } from '../../domain/sharing';
 import { publishAttempted } from '../location/slice';
+import { requestNotificationPermission } from '../notifications/thunks';
 import type { AppStartListening, RootState } from '../types';
 import { selectConsent, selectGrant } from './selectors';
 import { upgradeConfirmed } from './slice';
@@ -15,6 +16,11 @@ function selectIsContinuous(state: RootState): boolean {
 }
 
 export function addReminderListeners(startListening: AppStartListening): void {
+  startListening({
+    predicate: (action, state) => upgradeConfirmed.match(action) && selectGrant(state) !== null,
+    effect: (_action, { dispatch }) => dispatch(requestNotificationPermission()),
+  });
+
   // Each published point postpones the notice, so it also appears if the process has been killed.
   startListening({
     predicate: (action, state, previousState) =>

@@ -1,16 +1,19 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { isFixRecent } from '../../domain/location';
+import { selectIsForeground } from '../connection/selectors';
 import { selectGrant } from '../consent/selectors';
 import { consentReceived, upgradeConfirmed } from '../consent/slice';
-import { appForegrounded, socketConnected, storeRestored } from '../events';
+import { appForegrounded, clockTicked, socketConnected, storeRestored } from '../events';
 import { selectIsRecordingRoute } from '../stride/selectors';
 import type { AppStartListening, RootState } from '../types';
 import { publishLocation } from './publishLocation';
-import { selectTrackingMode } from './selectors';
+import { selectCurrentFix, selectTrackingMode } from './selectors';
 import { publishAttemptCleared, recordingStopped } from './slice';
 import { syncSharing } from './tasks';
 import { refreshLocationPermission, syncTracking } from './thunks';
 
 const SHARING_SYNC_INTERVAL_MS = 5_000;
+const UPDATE_TIMEOUT_MS = 15_000;
 
 function selectNeedsSharingSync(state: RootState): boolean {
   return selectGrant(state) !== null || state.consent.hasRejectedDowngrade;
@@ -31,6 +34,16 @@ export function addLocationListeners(startListening: AppStartListening): void {
       await dispatch(refreshLocationPermission());
       await dispatch(syncTracking());
     },
+  });
+
+  // Android ignores a start while its Location switch is off, and does not resume when it is on.
+  startListening({
+    predicate: (action, state) =>
+      clockTicked.match(action) &&
+      selectIsForeground(state) &&
+      selectTrackingMode(state) === 'stride' &&
+      !isFixRecent(selectCurrentFix(state), action.payload, UPDATE_TIMEOUT_MS),
+    effect: (_action, { dispatch }) => dispatch(syncTracking()),
   });
 
   startListening({
