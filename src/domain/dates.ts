@@ -21,8 +21,12 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
   return formatUtcDate(new Date(Date.parse(date) + dayCount * millisecondsInDay));
 }
 
+export function countDaysBetween(earlierDate: IsoDate, laterDate: IsoDate): number {
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
+}
+
 export function listDates({ from, to }: DateRange): IsoDate[] {
-  const dateCount = (Date.parse(to) - Date.parse(from)) / millisecondsInDay + 1;
+  const dateCount = countDaysBetween(from, to) + 1;
   return Array.from({ length: dateCount }, (_, index) => addDaysToDate(from, index));
 }
 
@@ -35,6 +39,14 @@ export function getWeekRange(date: IsoDate, weekStartsOn: Weekday): DateRange {
   const weekdayIndex = (new Date(date).getUTCDay() - weekStartsOn + daysInWeek) % daysInWeek;
   const from = addDaysToDate(date, -weekdayIndex);
   return { from, to: addDaysToDate(from, daysInWeek - 1) };
+}
+
+/** Returns every calendar week that overlaps `range`. */
+export function listWeeks(range: DateRange, weekStartsOn: Weekday): DateRange[] {
+  const { from } = getWeekRange(range.from, weekStartsOn);
+  return listDates({ from, to: range.to })
+    .filter((_date, index) => index % daysInWeek === 0)
+    .map((date) => getWeekRange(date, weekStartsOn));
 }
 
 /** Returns the calendar month `monthOffset` months after the one that contains `date`. */

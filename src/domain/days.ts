@@ -35,6 +35,11 @@ export function isGoalMet({ steps, goal }: Pick<DayProgress, 'steps' | 'goal'>):
   return steps !== null && steps >= goal;
 }
 
+/** Returns the fraction of the goal reached, which can exceed 1. An unknown count gives 0. */
+export function calculateProgress({ steps, goal }: Pick<DayProgress, 'steps' | 'goal'>): number {
+  return (steps ?? 0) / goal;
+}
+
 export function sumSteps(days: readonly Pick<DayProgress, 'steps'>[]): number {
   return days.reduce((total, day) => total + (day.steps ?? 0), 0);
 }

@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
+import { countDaysBetween } from './dates';
 import { isGoalMet, type DayProgress } from './days';
 
 /** An unmet day that travel cut below this duration breaks no streak. */
@@ -23,7 +24,7 @@ function isNextDateMissed(
   now: number,
 ): boolean {
   return nextDay
-    ? Date.parse(nextDay.date) - Date.parse(day.date) > millisecondsInDay
+    ? countDaysBetween(day.date, nextDay.date) > 1
     : now >= day.endsAt + millisecondsInDay;
 }
 

@@ -7,7 +7,7 @@ const ZERO_CODE_POINTS = [
 // One separator throughout, between groups of three digits or Indian groups such as 1,00,000.
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([,. '’٬،，．])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
-function convertToAsciiDigit(character: string): string {
+export function convertToAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
   const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
   return zero === undefined ? character : String(codePoint - zero);

@@ -68,11 +68,11 @@ it("does not show yesterday's count as today's", async () => {
 it('forgets loaded days when the partner hides steps', async () => {
   app.server.setResponse('GET /partner/steps', { body: createView(9_000, '2027-01-02') });
   await app.dispatch(fetchPartnerDays({ from: '2027-01-01', to: '2027-01-31' }));
-  expect(selectPartnerDays(app.getState())).toHaveLength(2);
+  expect(selectPartnerDays(app.getState(), '2027-01-01')).toHaveLength(2);
 
   await receiveSocketMessage(app, { type: 'partner', partner: { ...PARTNER_VIEW, steps: null } });
 
-  expect(selectPartnerDays(app.getState())).toEqual([]);
+  expect(selectPartnerDays(app.getState(), '2027-01-01')).toBeNull();
 });
 
 it("never stores the partner's coordinates", async () => {

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { IsoDate } from '../../domain/dates';
 import type { DayProgress } from '../../domain/days';
 import { selectCurrentTime } from '../clock/slice';
 import { selectPairing } from '../pairing/selectors';
@@ -14,6 +15,7 @@ export const selectPartner = createSelector(
     return {
       pairingId: pairing.id,
       displayName: pairing.partnerName ?? '',
+      startDate: null,
       areStepsHidden: false,
       days: [],
       stepsUpdatedAt: null,
@@ -28,14 +30,12 @@ export function selectPartnerToday(state: RootState): DayProgress | null {
   return lastDay && lastDay.endsAt > selectCurrentTime(state) ? lastDay : null;
 }
 
-/** Returns every known day of the partner, in no particular order. */
+/** Returns the loaded range that starts on `from` plus the latest days, or `null` until loaded. */
 export const selectPartnerDays = createSelector(
-  [selectPartner, (state: RootState) => state.partner.loadedDays],
-  (partner, loadedDays): DayProgress[] =>
-    partner
-      ? Object.values({
-          ...loadedDays,
-          ...Object.fromEntries(partner.days.map((day) => [day.date, day])),
-        })
-      : [],
+  [selectPartner, (state: RootState, from: IsoDate) => state.partner.loadedDays[from]],
+  (partner, loadedDays): DayProgress[] | null => {
+    if (!partner || !loadedDays) return null;
+    const latestDates = partner.days.map((day) => day.date);
+    return [...loadedDays.filter((day) => !latestDates.includes(day.date)), ...partner.days];
+  },
 );

@@ -11,6 +11,8 @@ import type { SlicePersistence } from '../persistence';
 export interface Partner {
   pairingId: string;
   displayName: string;
+  /** The first date whose steps are shared. */
+  startDate: IsoDate | null;
   areStepsHidden: boolean;
   /** The latest days since the pairing began, oldest first. Empty while steps are hidden. */
   days: DayProgress[];
@@ -22,8 +24,8 @@ export interface Partner {
 
 export interface PartnerState {
   current: Partner | null;
-  /** Older days that Insights has loaded. */
-  loadedDays: Record<IsoDate, DayProgress>;
+  /** The ranges that Insights has loaded, by their first date. */
+  loadedDays: Record<IsoDate, DayProgress[]>;
   /** Counts socket updates, to detect a response that one of them has overtaken. */
   messageCount: number;
 }
@@ -40,13 +42,14 @@ const slice = createSlice({
       action: PayloadAction<{ view: ApiSchemas['Partner']; receivedAt: number }>,
     ) {
       const {
-        view: { pairingId, displayName, steps, coupleStreak },
+        view: { pairingId, displayName, startDate, steps, coupleStreak },
         receivedAt,
       } = action.payload;
       const ageMs = steps?.ageMs ?? null;
       state.current = {
         pairingId,
         displayName,
+        startDate,
         areStepsHidden: steps === null,
         days: steps?.days.map(parseDay) ?? [],
         stepsUpdatedAt: ageMs === null ? null : receivedAt - ageMs,
@@ -54,10 +57,14 @@ const slice = createSlice({
       };
       if (steps === null) state.loadedDays = {};
     },
-    partnerDaysLoaded(state, action: PayloadAction<{ pairingId: string; days: DayProgress[] }>) {
-      if (state.current?.pairingId !== action.payload.pairingId || state.current.areStepsHidden)
-        return;
-      for (const day of action.payload.days) state.loadedDays[day.date] = day;
+    partnerDaysLoaded(
+      state,
+      action: PayloadAction<{ pairingId: string; from: IsoDate; days: DayProgress[] }>,
+    ) {
+      const { pairingId, from, days } = action.payload;
+      if (state.current?.pairingId === pairingId && !state.current.areStepsHidden) {
+        state.loadedDays[from] = days;
+      }
     },
   },
   extraReducers: (builder) => {

@@ -45,6 +45,7 @@ export function fetchPartnerDays(range: DateRange): AppThunk<Promise<void>> {
     const pairingId = selectActivePairingId(getState());
     if (pairingId === null) return;
     const { steps } = await dispatch(callApi({ route: 'GET /partner/steps', query: range }));
-    if (steps) dispatch(partnerDaysLoaded({ pairingId, days: steps.days.map(parseDay) }));
+    if (!steps) return;
+    dispatch(partnerDaysLoaded({ pairingId, from: range.from, days: steps.days.map(parseDay) }));
   };
 }

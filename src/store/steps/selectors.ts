@@ -8,6 +8,7 @@ import {
   sumSteps,
   type DayRecord,
 } from '../../domain/days';
+import type { StepHistory } from '../../domain/insights';
 import { calculateStreak } from '../../domain/streaks';
 import { deviceTimeZone } from '../../domain/timeZone';
 import type { StepPermission } from '../../services/steps/StepSource';
@@ -76,6 +77,21 @@ export const selectWeekProgress = createSelector(
     return { range, days, steps: sumSteps(days), goal: weeklyGoal };
   },
 );
+
+export const selectStepHistory = createSelector(
+  [selectDays, selectToday, selectProfile],
+  (days, today, { dailyGoal, weeklyGoal, weekStartsOn }): StepHistory => ({
+    days,
+    todayDate: today.date,
+    dailyGoal,
+    weeklyGoal,
+    weekStartsOn,
+  }),
+);
+
+export function selectIsGoalCelebrated(state: RootState): boolean {
+  return state.steps.celebratedDate === selectToday(state).date;
+}
 
 export function selectStepPermission(state: RootState): StepPermission | null {
   return state.steps.permission;

@@ -1,0 +1,108 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { formatCount, formatNumber } from '../../domain/formatNumbers';
+import { formatDate } from '../../domain/formatTimes';
+import type { MonthReview, MonthReviewState } from '../../domain/monthReview';
+import { radius, spacing, useTheme } from '../../theme';
+import { Button, Icon, ProgressRings, Row, StatRow, Text } from '../ui';
+
+interface MonthReviewCardProps {
+  title: string;
+  partnerName: string;
+  state: MonthReviewState;
+  onInvite: () => void;
+  onRetry: () => void;
+}
+
+const MESSAGES: Record<Exclude<MonthReviewState['status'], 'ready'>, string> = {
+  unpaired: 'Pair with someone to see what the two of you walk each month.',
+  beforePairing: 'This month was before the two of you paired.',
+  hidden: 'Your month together shows while you both share steps.',
+  loading: 'Adding up your month together…',
+  failed: 'Your month together couldn’t load. Check your connection.',
+};
+
+function ReviewFigures({
+  review,
+  partnerName,
+}: {
+  review: MonthReview;
+  partnerName: string;
+}): ReactElement {
+  const { colors } = useTheme();
+  const { totalSteps, sharedGoalDates, bestDay } = review;
+  return (
+    <>
+      <View accessible>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatNumber(totalSteps)}
+        </Text>
+        <Text variant="callout">{`steps together with ${partnerName}`}</Text>
+      </View>
+      {bestDay && (
+        <View style={[styles.stats, { backgroundColor: colors.surface }]}>
+          <StatRow
+            stats={[
+              { label: 'both goals met', value: formatCount(sharedGoalDates.length, 'day') },
+              {
+                label: `best day, ${formatDate(bestDay.date, 'short')}`,
+                value: formatNumber(bestDay.steps),
+              },
+            ]}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function MonthReviewCard({
+  title,
+  partnerName,
+  state,
+  onInvite,
+  onRetry,
+}: MonthReviewCardProps): ReactElement {
+  const { colors, tones } = useTheme();
+  return (
+    <LinearGradient
+      colors={[tones.self.tint, tones.plus.tint, tones.partner.tint]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <Row>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        {state.status === 'loading' && (
+          <ActivityIndicator aria-label="Loading" color={colors.primary} />
+        )}
+        <ProgressRings
+          size={44}
+          strokeWidth={5}
+          partnerStrokeWidth={5}
+          selfProgress={1}
+          partnerProgress={1}
+        >
+          <Icon name="heart" size={12} tone="self" />
+        </ProgressRings>
+      </Row>
+      {state.status === 'ready' ? (
+        <ReviewFigures review={state.review} partnerName={partnerName} />
+      ) : (
+        <Text>{MESSAGES[state.status]}</Text>
+      )}
+      {state.status === 'unpaired' && <Button label="Invite a partner" onPress={onInvite} />}
+      {state.status === 'failed' && <Button label="Try again" onPress={onRetry} />}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
+  title: { flex: 1 },
+  stats: { paddingVertical: spacing.md, borderRadius: radius.row },
+});
