@@ -1,7 +1,7 @@
 import type { PoolClient } from 'pg';
 import type { AppContext } from '../AppContext.js';
 import { formatDate } from '../dates.js';
-import { handlePairingEnd, handlePairingStart } from '../location/lifecycle.js';
+import { resetConsents } from '../location/lifecycle.js';
 import { emitEvent } from '../realtime/events.js';
 import { deleteCheckpoints } from '../streaks/queries.js';
 import type { ConfirmedUser } from './pairingView.js';
@@ -64,7 +64,7 @@ export async function activatePairing(
       startDate: formatDate(now, user.utcOffsetMinutes),
     });
 
-  await handlePairingStart(context, client, pairingId, [inviter.id, invitee.id]);
+  await resetConsents(context, client, [inviter.id, invitee.id]);
   await markPairingActive(client, pairingId, now);
   await addMember(inviter, invitee.id);
   await addMember(invitee, inviter.id);
@@ -78,7 +78,7 @@ export async function deactivatePairing(
   pairingId: string,
   userIds: string[],
 ): Promise<void> {
-  await handlePairingEnd(context, client, userIds);
+  await resetConsents(context, client, userIds);
   await markPairingEnded(client, pairingId, context.clock.getDate());
   await deleteMemberships(client, pairingId);
   await deleteCheckpoints(client, pairingId);

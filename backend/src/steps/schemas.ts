@@ -8,6 +8,7 @@ import {
 } from '../http/schemas.js';
 
 const MAX_DAILY_STEPS = 1_000_000;
+const MAX_REVISION = 2 ** 31 - 1;
 export const MAX_BATCH_DAY_COUNT = 366;
 const DEFAULT_PAGE_SIZE = 31;
 const MAX_PAGE_SIZE = 1000;
@@ -28,7 +29,9 @@ const writerShape = {
     .nullable()
     .meta({ description: 'The installation that counted the steps.' }),
   source: z.enum(['health', 'pedometer']).nullable(),
-  revision: z.int32().min(0).meta({ description: 'Increases with every change on the phone.' }),
+  revision: createIntegerSchema(0, MAX_REVISION).meta({
+    description: 'Increases with every change on the phone.',
+  }),
 };
 
 export const dayUploadSchema = z
