@@ -1,14 +1,16 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocationFix, LocationPermission } from '../../domain/location';
 import { EMPTY_OUTLIER_FILTER, filterFix, type OutlierFilter } from '../../domain/outlierFilter';
 import type { RoutePoint } from '../../domain/route';
 import { closeSegment, createRouteRecorder, type RouteRecorder } from '../../domain/routeRecorder';
+import { simplifyRoute } from '../../domain/simplifyRoute';
 import { localDataErased } from '../events';
 import { fixesRecorded, strideCleared, stridePaused, strideStarted } from '../stride/slice';
 
 /** The shared position follows the walker into a car or a train, unlike the recorded route. */
 const MAX_POSITION_SPEED_MPS = 60;
 const POINTS_PER_CHUNK = 32;
+const MAX_MAP_POINT_COUNT = 200;
 
 export interface PublishAttempt {
   time: number;
@@ -23,6 +25,8 @@ export interface LocationState {
   recorder: RouteRecorder;
   /** The stride's route. It is chunked so that adding a point does not copy all of it. */
   pointChunks: RoutePoint[][];
+  /** The route for the map. It is bounded, because every fix redraws it. */
+  mapPoints: RoutePoint[];
   lastAttempt: PublishAttempt | null;
 }
 
@@ -31,6 +35,7 @@ const initialState: LocationState = {
   positionFilter: EMPTY_OUTLIER_FILTER,
   recorder: createRouteRecorder(),
   pointChunks: [],
+  mapPoints: [],
   lastAttempt: null,
 };
 
@@ -55,6 +60,7 @@ const slice = createSlice({
     },
     draftLoaded(state, { payload: points }: PayloadAction<RoutePoint[]>) {
       state.pointChunks = [points];
+      state.mapPoints = simplifyRoute(points, MAX_MAP_POINT_COUNT);
       state.recorder = createRouteRecorder((points.at(-1)?.segment ?? -1) + 1);
     },
     publishAttempted(state, { payload }: PayloadAction<PublishAttempt>) {
@@ -69,6 +75,10 @@ const slice = createSlice({
       .addCase(fixesRecorded, (state, { payload: { recorder, addedPoints } }) => {
         state.recorder = recorder;
         if (addedPoints.length === 0) return;
+        state.mapPoints = simplifyRoute(
+          [...current(state.mapPoints), ...addedPoints],
+          MAX_MAP_POINT_COUNT,
+        );
         const lastChunk = state.pointChunks.at(-1);
         if (lastChunk && lastChunk.length < POINTS_PER_CHUNK) {
           lastChunk.push(...addedPoints);
@@ -82,6 +92,7 @@ const slice = createSlice({
       .addMatcher(isAnyOf(strideStarted, strideCleared, localDataErased), (state) => {
         state.recorder = initialState.recorder;
         state.pointChunks = [];
+        state.mapPoints = [];
       });
   },
 });

@@ -7,7 +7,7 @@ import {
 } from '../../../test/createWalker';
 import { PREVIEW_DURATION_MS } from '../../domain/entitlement';
 import { loadAllRoutes } from '../routes/thunks';
-import { selectFinishedStride, selectStridePoints } from './selectors';
+import { selectActiveStride, selectFinishedStride, selectStridePoints } from './selectors';
 import { finishStride, setMapEnabled, startStride } from './thunks';
 
 async function recordStride(app) {
@@ -34,6 +34,19 @@ it('saves the route and removes its draft at the finish', async () => {
   expect(route.points).toHaveLength(selectStridePoints(app.getState()).length);
   expect(selectFinishedStride(app.getState()).routeStatus).toBe('saved');
   expect(await listRouteKeys(app)).toHaveLength(2);
+});
+
+it('saves every point of a long stride, and draws at most 200', async () => {
+  const { app } = await createWalker();
+  await recordStride(app);
+  app.services.location.setMoving(true);
+  await skipTime(app, 60 * MINUTE_MS);
+
+  await app.dispatch(finishStride('ended'));
+
+  const [route] = await app.dispatch(loadAllRoutes());
+  expect(route.points.length).toBeGreaterThan(400);
+  expect(selectStridePoints(app.getState())).toHaveLength(200);
 });
 
 it('stores no point without Plus, and still shows the route in the summary', async () => {
@@ -83,6 +96,6 @@ it('writes no more per minute in hour 8 than at the start', async () => {
 
   const lateByteCount = await countBytesWrittenPerMinute(app);
 
-  expect(selectStridePoints(app.getState()).length).toBeGreaterThan(2500);
+  expect(selectActiveStride(app.getState()).distanceM).toBeGreaterThan(30_000);
   expect(lateByteCount).toBeLessThan(1.2 * earlyByteCount);
 });

@@ -7,7 +7,7 @@ import { storeRoute } from '../routes/thunks';
 import { selectAccountId } from '../session/selectors';
 import type { AppThunk, RootState } from '../types';
 import { refreshStrideSteps } from './progress';
-import { selectFinishedStride, selectStridePoints } from './selectors';
+import { selectFinishedStride } from './selectors';
 import { routeSaveSettled } from './slice';
 
 function createRoute(stride: FinishedStride, points: RoutePoint[]): Route {
@@ -45,7 +45,7 @@ export function saveFinishedRoute(ownerState: RootState): AppThunk<Promise<void>
     const strideAtFinish = selectFinishedStride(getState());
     if (!strideAtFinish) return;
     const { id } = strideAtFinish;
-    const points = selectStridePoints(getState());
+    const points = getState().location.pointChunks.flat();
 
     await dispatch(refreshStrideSteps());
     // Another stride may have started during the step read.

@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { shallowEqual } from 'react-redux';
 import { isLocationGranted } from '../../domain/location';
+import type { RoutePoint } from '../../domain/route';
 import type { FinishedStride, Stride, StrideTimer, StrideTotals } from '../../domain/stride';
 import type { RootState } from '../types';
 import type { StridePrompt, StrideRecord } from './slice';
@@ -59,11 +60,10 @@ export const selectFinishedStride = createSelector(
       : null,
 );
 
-/** Returns the route of the stride in progress, or of the one that just finished. */
-export const selectStridePoints = createSelector(
-  [(state: RootState) => state.location.pointChunks],
-  (pointChunks) => pointChunks.flat(),
-);
+/** Returns the simplified route of the stride in progress, or of the one that just finished. */
+export function selectStridePoints(state: RootState): RoutePoint[] {
+  return state.location.mapPoints;
+}
 
 export function selectStridePrompt(state: RootState): StridePrompt | null {
   const record = selectOpenRecord(state);
