@@ -11,8 +11,8 @@ import {
   shareStride,
 } from '../support/location.js';
 import { lockTable, waitForBlockedQueries } from '../support/locks.js';
-import { useTestServer } from '../support/useTestServer.js';
 import { createClient, createPairedUsers } from '../support/users.js';
+import { useTestServer } from '../support/useTestServer.js';
 
 const ROUND_COUNT = 30;
 

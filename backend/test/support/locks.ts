@@ -10,7 +10,7 @@ export async function lockTable(pool, tableName) {
   };
 }
 
-export async function listBlockedBackendIds(pool) {
+async function listBlockedBackendIds(pool) {
   const { rows } = await pool.query(
     "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
   );
