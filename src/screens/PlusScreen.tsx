@@ -3,7 +3,7 @@ import { Linking, useWindowDimensions } from 'react-native';
 import { ManageButton } from '../components/plus/ManageButton';
 import { PartnerSubscriptionCard } from '../components/plus/PartnerSubscriptionCard';
 import { PlanOptions } from '../components/plus/PlanOptions';
-import { PlusFeatureDetails, PlusFeatureGrid } from '../components/plus/PlusFeatures';
+import { PlusFeatures } from '../components/plus/PlusFeatures';
 import { PlusHeader } from '../components/plus/PlusHeader';
 import { PlusLinks } from '../components/plus/PlusLinks';
 import { isPurchaseOutcome, PurchaseNotice } from '../components/plus/PurchaseNotice';
@@ -108,13 +108,13 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElemen
       <PlusHeader
         entitlement={entitlement}
         currentTime={currentTime}
-        hasIllustration={!isCompact && !outcome}
+        isCondensed={isCompact || outcome !== null}
       />
       {subscription && <SubscriptionCard subscription={subscription} partnerName={partnerName} />}
       {isInherited && !arePlansVisible && partnerName !== null && (
         <PartnerSubscriptionCard partnerName={partnerName} />
       )}
-      {arePlansVisible ? <PlusFeatureGrid /> : <PlusFeatureDetails />}
+      <PlusFeatures />
       {arePlansVisible && (
         <PlanOptions
           offers={offers}

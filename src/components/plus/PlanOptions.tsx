@@ -20,6 +20,7 @@ function describeOffer(offer: Offer): string {
   const monthlyPrice = calculateMonthlyPrice(offer).toLocaleString(undefined, {
     style: 'currency',
     currency: offer.currencyCode,
+    currencyDisplay: 'narrowSymbol',
   });
   return `${monthlyPrice} a month, billed yearly`;
 }

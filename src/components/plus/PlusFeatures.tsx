@@ -1,63 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { spacing } from '../../theme';
-import { Card, FeatureList, IconCircle, Row, Text, type Feature } from '../ui';
+import { spacing, type ToneName } from '../../theme';
+import { Card, IconCircle, Row, Text, useIsCompact, type IconName } from '../ui';
 
-const FEATURES: Feature[] = [
-  {
-    icon: 'navigate',
-    tone: 'precise',
-    title: 'Precise location',
-    description: 'Your exact position, when you choose',
-  },
-  {
-    icon: 'infinite',
-    tone: 'partner',
-    title: 'Continuous sharing',
-    description: 'Between walks too, if you turn it on',
-  },
-  {
-    icon: 'stats-chart',
-    tone: 'self',
-    title: 'Full walking insights',
-    description: 'Your days, weeks and months',
-  },
-  {
-    icon: 'map',
-    tone: 'success',
-    title: 'Private route history',
-    description: 'Kept only on this phone',
-  },
-  {
-    icon: 'watch',
-    tone: 'revoked',
-    title: 'Watch app and widgets',
-    description: 'On Apple Watch and your home screen',
-  },
-  {
-    icon: 'notifications',
-    tone: 'plus',
-    title: 'Goal progress alerts',
-    description: 'A nudge when you’re nearly there',
-  },
+const FEATURES: { icon: IconName; tone: ToneName; title: string }[] = [
+  { icon: 'navigate', tone: 'precise', title: 'Precise location sharing' },
+  { icon: 'infinite', tone: 'partner', title: 'Continuous sharing' },
+  { icon: 'stats-chart', tone: 'self', title: 'Full walking insights' },
+  { icon: 'map', tone: 'success', title: 'Private route history' },
+  { icon: 'watch', tone: 'revoked', title: 'Widgets and Apple Watch' },
+  { icon: 'notifications', tone: 'plus', title: 'Goal progress alerts' },
 ];
 
-/** Two columns fit a 320-point screen. Larger text gets one column. */
-const MIN_COLUMN_WIDTH = 122;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
-/** Short enough to share the screen with the plans. */
-export function PlusFeatureGrid(): ReactElement {
+export function PlusFeatures(): ReactElement {
+  const isCompact = useIsCompact();
   const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
   return (
-    <Card style={styles.grid}>
+    <Card style={[styles.grid, isCompact && styles.compactGrid]}>
       {FEATURES.map(({ icon, tone, title }) => (
-        <Row
-          key={title}
-          gap="sm"
-          style={[styles.cell, { minWidth: MIN_COLUMN_WIDTH * Math.min(fontScale, 2) }]}
-        >
-          <IconCircle icon={icon} tone={tone} size={36} />
-          <Text variant="callout" weight="medium" style={styles.title}>
+        <Row key={title} gap="sm" style={[styles.cell, { flexBasis }]}>
+          <IconCircle icon={icon} tone={tone} size={isCompact ? 30 : 36} />
+          <Text variant={isCompact ? 'caption' : 'callout'} weight="medium" style={styles.title}>
             {title}
           </Text>
         </Row>
@@ -66,16 +32,9 @@ export function PlusFeatureGrid(): ReactElement {
   );
 }
 
-export function PlusFeatureDetails(): ReactElement {
-  return (
-    <Card>
-      <FeatureList features={FEATURES} />
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  cell: { flexGrow: 1, flexBasis: '40%' },
+  compactGrid: { rowGap: spacing.sm, padding: spacing.md },
+  cell: { flexGrow: 1 },
   title: { flex: 1 },
 });

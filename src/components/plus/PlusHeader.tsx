@@ -9,8 +9,16 @@ import { Badge, RingIllustration, Text } from '../ui';
 interface PlusHeaderProps {
   entitlement: Entitlement | null;
   currentTime: number;
-  hasIllustration: boolean;
+  /** Leaves out the illustration and the note, to make room for the plans. */
+  isCondensed: boolean;
 }
+
+const NOTES = {
+  own: null,
+  partner: null,
+  preview: 'The preview simply ends. It never charges you.',
+  none: 'Steps, streaks and approximate sharing stay free.',
+};
 
 function getBadgeProps(
   entitlement: Entitlement | null,
@@ -34,34 +42,37 @@ function getBadgeProps(
 export function PlusHeader({
   entitlement,
   currentTime,
-  hasIllustration,
+  isCondensed,
 }: PlusHeaderProps): ReactElement {
   const { colors } = useTheme();
+  const note = NOTES[entitlement?.source ?? 'none'];
   return (
     <View style={styles.header}>
-      {hasIllustration && (
-        <View style={styles.illustration}>
-          <RingIllustration icon="sparkles" tone="plus" size={76} trackColor={colors.surface} />
-        </View>
+      {!isCondensed && (
+        <RingIllustration icon="sparkles" tone="plus" size={72} trackColor={colors.surface} />
       )}
-      <Text role="heading" variant="title" align="center">
-        Alongside Plus
-      </Text>
-      <Text color="textSecondary" align="center">
-        One subscription covers you both.
-      </Text>
-      <View aria-live="polite" style={styles.status}>
-        <Badge
-          {...getBadgeProps(entitlement, currentTime)}
-          style={{ backgroundColor: colors.surface }}
-        />
+      <View>
+        <Text role="heading" variant="title" align="center">
+          Alongside Plus
+        </Text>
+        <Text color="textSecondary" align="center">
+          One subscription covers you both.
+        </Text>
       </View>
+      <Badge
+        {...getBadgeProps(entitlement, currentTime)}
+        style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      />
+      {!isCondensed && note !== null && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {note}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', marginBottom: spacing.xs },
-  illustration: { marginBottom: spacing.sm },
-  status: { maxWidth: '100%', marginTop: spacing.md },
+  header: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  badge: { borderWidth: 1 },
 });

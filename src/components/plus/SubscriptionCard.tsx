@@ -31,7 +31,7 @@ export function SubscriptionCard({
     <ListSection>
       <ListRow
         icon={hasPaymentFailed ? 'alert-circle' : 'calendar'}
-        tone={hasPaymentFailed ? 'danger' : 'self'}
+        tone={hasPaymentFailed ? 'warning' : 'self'}
         title={`${PLAN_NAMES[subscription.plan]} plan`}
         description={describeRenewal(subscription)}
       />

@@ -3,8 +3,9 @@ import type { Plan } from '../../domain/entitlement';
 import type { PurchaseStatus } from '../../domain/purchaseStatus';
 import type { Purchase } from '../../services/billing/Billing';
 import { callApi } from '../connection/callApi';
-import { selectEntitlement } from '../entitlement/selectors';
+import { selectEntitlement, selectIsSubscribed } from '../entitlement/selectors';
 import { loadEntitlements } from '../entitlement/thunks';
+import { toastRequested } from '../events';
 import { selectAccountId, selectIsSignedIn } from '../session/selectors';
 import type { AppThunk } from '../types';
 import { selectIsBillingBusy } from './selectors';
@@ -29,6 +30,7 @@ function convertRecordingError(error: unknown): PurchaseStatus {
 /** Sends `purchase` to the server, and finishes it with the store only once it is recorded. */
 function recordPurchase(purchase: Purchase): StatusThunk {
   return async (dispatch, getState, { billing, crashReporter }) => {
+    const wasSubscribed = selectIsSubscribed(getState());
     try {
       const body = { store: billing.store, receipt: purchase.receipt };
       await dispatch(callApi({ route: 'POST /purchases', body }));
@@ -38,7 +40,9 @@ function recordPurchase(purchase: Purchase): StatusThunk {
     }
     // After a failure the purchase stays unfinished, so `syncUnfinishedPurchase` repeats this.
     await billing.finishPurchase(purchase).catch(crashReporter.reportError);
-    return selectEntitlement(getState())?.source === 'own' ? 'idle' : 'nothingToRestore';
+    if (!selectIsSubscribed(getState())) return 'nothingToRestore';
+    if (!wasSubscribed) dispatch(toastRequested({ message: 'Welcome to Plus.', tone: 'success' }));
+    return 'idle';
   };
 }
 

@@ -16,6 +16,10 @@ export function selectHasPlus(state: RootState): boolean {
   return selectEntitlement(state) !== null;
 }
 
+export function selectIsSubscribed(state: RootState): boolean {
+  return selectEntitlement(state)?.source === 'own';
+}
+
 /** Returns the time at which the last entitlement expires, or null without Plus. */
 export function selectPlusExpiresAt(state: RootState): number | null {
   const { own, partner, preview } = state.entitlement;
