@@ -5,6 +5,7 @@ const MAX_NAME_GRAPHEME_COUNT = 30;
 const MAX_NAME_LENGTH = 400;
 /** Line breaks, control characters and the controls that reorder surrounding text. */
 const NAME_SEPARATOR_PATTERN = /[\s\p{Cc}\u202A-\u202E\u2066-\u2069]+/gu;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 const graphemeSegmenter = new Intl.Segmenter();
 
@@ -13,7 +14,9 @@ const displayNameSchema = z
   .max(MAX_NAME_LENGTH, { abort: true })
   .overwrite((name) => name.replace(NAME_SEPARATOR_PATTERN, ' ').trim())
   .refine(
-    (name) => name !== '' && [...graphemeSegmenter.segment(name)].length <= MAX_NAME_GRAPHEME_COUNT,
+    (name) =>
+      VISIBLE_CHARACTER_PATTERN.test(name) &&
+      [...graphemeSegmenter.segment(name)].length <= MAX_NAME_GRAPHEME_COUNT,
     `must have 1 to ${MAX_NAME_GRAPHEME_COUNT} characters`,
   );
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { generateToken, hashToken } from '../../src/auth/secrets.js';
+import { createInvite, joinPairing } from './pairings.js';
 
 export function createClient(server, token) {
   return supertest.agent(server.url).auth(token, { type: 'bearer' });
@@ -28,8 +29,8 @@ export function confirmPairing(user, pairingId, utcOffsetMinutes = 0) {
 
 /** Returns the id of a pairing that `invitee` has joined and neither user has confirmed. */
 export async function createPendingPairing(inviter, invitee) {
-  const { body: invite } = await inviter.client.post('/pairings').expect(200);
-  await invitee.client.post('/pairings/join').send({ inviteCode: invite.inviteCode }).expect(200);
+  const invite = await createInvite(inviter);
+  await joinPairing(invitee, invite.inviteCode).expect(200);
   return invite.id;
 }
 
@@ -44,5 +45,8 @@ export async function pairUsers(inviter, invitee) {
 export async function createPairedUsers(server) {
   const walker = await createUser(server, { displayName: 'Maya' });
   const partner = await createUser(server, { displayName: 'Jonah' });
-  return { walker, partner, pairingId: await pairUsers(walker, partner) };
+  const pairingId = await pairUsers(walker, partner);
+  // Keeps the pairing's pushes from reaching a token that the test registers next.
+  await server.context?.tasks.waitUntilIdle();
+  return { walker, partner, pairingId };
 }
