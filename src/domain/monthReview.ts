@@ -12,7 +12,7 @@ export interface MonthReview {
 
 export type MonthReviewState =
   | { status: 'unpaired' | 'beforePairing' | 'hidden' | 'loading' | 'failed' }
-  | { status: 'ready'; review: MonthReview };
+  | { status: 'ready'; review: MonthReview; partnerName: string };
 
 /** Combines the two people's days in `month`, from `pairingDate` on. */
 export function createMonthReview(

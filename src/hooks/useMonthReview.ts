@@ -38,6 +38,7 @@ export function useMonthReview(month: DateRange): {
     if (!partnerDays) return { status: failedRequestKey === requestKey ? 'failed' : 'loading' };
     return {
       status: 'ready',
+      partnerName: partner.displayName,
       review: createMonthReview(selfDays, partnerDays, month, pairingDate),
     };
   }

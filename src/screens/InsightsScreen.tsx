@@ -18,7 +18,6 @@ import {
 import { useAppSelector } from '../hooks/useAppStore';
 import { useMonthReview } from '../hooks/useMonthReview';
 import { useOpenStride } from '../hooks/useOpenStride';
-import { usePartnerName } from '../hooks/usePartnerName';
 import { useRefreshProgress } from '../hooks/useRefreshProgress';
 import type { TabScreenProps } from '../navigation/types';
 import { selectHasPlus } from '../store/entitlement/selectors';
@@ -38,7 +37,6 @@ function MonthSection({ history, firstDate, onInvite }: MonthSectionProps): Reac
   const [pageIndex, setPageIndex] = useState(0);
   const month = getMonthRange(history.todayDate, -pageIndex);
   const { state, retryRequest } = useMonthReview(month);
-  const partnerName = usePartnerName();
 
   return (
     <>
@@ -57,7 +55,7 @@ function MonthSection({ history, firstDate, onInvite }: MonthSectionProps): Reac
       />
       <MonthReviewCard
         title={`${formatDate(month.from, 'month')} ${pageIndex === 0 ? 'so far' : 'in review'}`}
-        partnerName={partnerName}
+
         state={state}
         onInvite={onInvite}
         onRetry={retryRequest}

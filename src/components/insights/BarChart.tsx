@@ -50,6 +50,7 @@ export function BarChart({
 
   function renderBar(bar: ChartBar, index: number): ReactElement {
     const height = calculateHeight(bar.steps);
+    const color = bar === selectedBar ? colors.primary : tones.self.graphic;
     const goalY = PLOT_HEIGHT - calculateHeight(bar.goal);
     return (
       <G key={bar.range.from}>
@@ -59,7 +60,7 @@ export function BarChart({
           width={convertToPercent(1 - 2 * BAR_INSET)}
           height={height}
           rx={Math.min(BAR_RADIUS, height / 2)}
-          fill={bar.steps === null ? colors.border : tones.self.graphic}
+          fill={bar.steps === null ? colors.border : color}
           opacity={bar.steps === null || isGoalMet(bar) ? 1 : UNMET_OPACITY}
         />
         {/* Each column draws its own part of the goal line, because past days keep their goal. */}
@@ -87,7 +88,7 @@ export function BarChart({
         onPress={() => onPressBar(bar)}
         style={styles.column}
       >
-        {bar === labelledBar && bar.steps !== null && (
+        {(bar === labelledBar || bar.steps === 0) && bar.steps !== null && (
           <View
             style={[
               styles.valueSlot,

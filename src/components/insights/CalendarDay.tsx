@@ -8,6 +8,8 @@ import { radius, useTheme } from '../../theme';
 import { Icon, ProgressRings, Text, useIsCompact } from '../ui';
 import { describeSteps, formatDayOfMonth } from './insightLabels';
 
+const RING_WIDTH = 2;
+
 interface CalendarDayProps {
   date: IsoDate;
   todayDate: IsoDate;
@@ -15,9 +17,9 @@ interface CalendarDayProps {
   isMetByBoth: boolean;
 }
 
-/** A met goal is a disc, any other count is a ring, and a day without data is only its number. */
+/** The ring is closed and filled for a met goal, and absent for a day without data. */
 export function CalendarDay({ date, todayDate, day, isMetByBoth }: CalendarDayProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const size = useIsCompact() ? 31 : 36;
   const isMet = day !== undefined && isGoalMet(day);
   const value = describeSteps(day) + (isMetByBoth ? ' by you both' : '');
@@ -30,19 +32,26 @@ export function CalendarDay({ date, todayDate, day, isMetByBoth }: CalendarDayPr
       style={[
         styles.day,
         { width: size, height: size },
-        isMet && { backgroundColor: colors.primary },
+        isMet && [
+          styles.met,
+          { backgroundColor: tones.self.tint, borderColor: tones.self.graphic },
+        ],
       ]}
     >
       {day && day.steps !== null && !isMet && (
         <View style={StyleSheet.absoluteFill}>
-          <ProgressRings size={size} strokeWidth={3} selfProgress={calculateProgress(day)} />
+          <ProgressRings
+            size={size}
+            strokeWidth={RING_WIDTH}
+            selfProgress={calculateProgress(day)}
+          />
         </View>
       )}
       <Text
         variant="caption"
         weight={isMet || date === todayDate ? 'bold' : 'medium'}
-        color={isMet ? 'onPrimary' : 'textSecondary'}
-        tone={date === todayDate && !isMet ? 'self' : undefined}
+        color="textSecondary"
+        tone={isMet || date === todayDate ? 'self' : undefined}
         maxFontSizeMultiplier={1.3}
       >
         {formatDayOfMonth(date)}
@@ -58,5 +67,6 @@ export function CalendarDay({ date, todayDate, day, isMetByBoth }: CalendarDayPr
 
 const styles = StyleSheet.create({
   day: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  badge: { position: 'absolute', right: -4, bottom: -4, padding: 2, borderRadius: radius.pill },
+  met: { borderWidth: RING_WIDTH },
+  badge: { position: 'absolute', right: -6, bottom: -6, padding: 2, borderRadius: radius.pill },
 });

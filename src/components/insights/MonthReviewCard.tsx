@@ -10,7 +10,6 @@ import { Button, Icon, ProgressRings, Row, StatRow, Text } from '../ui';
 
 interface MonthReviewCardProps {
   title: string;
-  partnerName: string;
   state: MonthReviewState;
   onInvite: () => void;
   onRetry: () => void;
@@ -24,13 +23,12 @@ const MESSAGES: Record<Exclude<MonthReviewState['status'], 'ready'>, string> = {
   failed: 'Your month together couldn’t load. Check your connection.',
 };
 
-function ReviewFigures({
-  review,
-  partnerName,
-}: {
+interface ReviewFiguresProps {
   review: MonthReview;
   partnerName: string;
-}): ReactElement {
+}
+
+function ReviewFigures({ review, partnerName }: ReviewFiguresProps): ReactElement {
   const { colors } = useTheme();
   const { totalSteps, sharedGoalDates, bestDay } = review;
   return (
@@ -60,7 +58,6 @@ function ReviewFigures({
 
 export function MonthReviewCard({
   title,
-  partnerName,
   state,
   onInvite,
   onRetry,
@@ -91,7 +88,7 @@ export function MonthReviewCard({
         </ProgressRings>
       </Row>
       {state.status === 'ready' ? (
-        <ReviewFigures review={state.review} partnerName={partnerName} />
+        <ReviewFigures review={state.review} partnerName={state.partnerName} />
       ) : (
         <Text>{MESSAGES[state.status]}</Text>
       )}
