@@ -1,0 +1,38 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { advanceTime, createTestStore, TEST_START_TIME } from '../../../test/createTestStore';
+import { startPreview } from '../entitlement/thunks';
+import { requestNotificationPermission, setNotificationPreference } from './thunks';
+
+async function createAppInPreview({ elapsedDays = 0 } = {}) {
+  const app = await createTestStore();
+  await app.dispatch(startPreview());
+  app.services.clock.advanceTime(elapsedDays * millisecondsInDay);
+  await app.dispatch(requestNotificationPermission());
+  await advanceTime();
+  return app;
+}
+
+it('schedules the reminder one day before the preview ends', async () => {
+  const { services } = await createAppInPreview({ elapsedDays: 2 });
+
+  expect(services.notifications.listPending()).toMatchObject([
+    { kind: 'previewEnding', deliveryTime: TEST_START_TIME + 6 * millisecondsInDay },
+  ]);
+});
+
+it('shows no reminder when permission is granted on the last day', async () => {
+  const { services } = await createAppInPreview({ elapsedDays: 6.5 });
+
+  services.clock.advanceTime(millisecondsInDay);
+
+  expect(services.notifications.listDelivered()).toEqual([]);
+});
+
+it('cancels the reminder when Plus updates are switched off', async () => {
+  const { dispatch, services } = await createAppInPreview();
+
+  await dispatch(setNotificationPreference('plus', false));
+  await advanceTime();
+
+  expect(services.notifications.listPending()).toEqual([]);
+});
