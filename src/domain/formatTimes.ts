@@ -11,10 +11,13 @@ const DATE_PATTERNS = {
   long: 'd MMMM yyyy',
   dayMonth: 'd MMMM',
   short: 'd MMM',
+  dayOfMonth: 'd',
   weekday: 'EEEE',
   weekdayInitial: 'EEEEE',
   month: 'MMMM',
   monthYear: 'MMMM yyyy',
+  shortMonth: 'MMM',
+  shortMonthYear: 'MMM yyyy',
 } as const;
 
 /** Formats a YYYY-MM-DD date, or an instant in the local time zone. */
