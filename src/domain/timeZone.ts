@@ -14,3 +14,7 @@ export const deviceTimeZone: TimeZone = {
   getDate: (time) => formatISO(time, { representation: 'date' }),
   getStartOfDate: (date) => parseISO(date).getTime(),
 };
+
+export function getUtcOffsetMinutes(time: number): number {
+  return -new Date(time).getTimezoneOffset();
+}

@@ -2,7 +2,6 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { calculateBackoffMs } from '../../api/backoff';
 import { networkChanged } from '../connection/slice';
 import { appForegrounded, signedIn, socketConnected } from '../events';
-import { selectIsSignOutPending } from '../session/selectors';
 import type { AppStartListening } from '../types';
 import { selectPendingDowngrades } from './selectors';
 import { requestFailed } from './slice';
@@ -24,8 +23,7 @@ export function addOutboxListeners(startListening: AppStartListening): void {
     effect: async ({ payload }, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners();
       const state = getState();
-      const hasDowngrade =
-        selectPendingDowngrades(state).length > 0 || selectIsSignOutPending(state);
+      const hasDowngrade = selectPendingDowngrades(state).length > 0;
       const maxDelayMs = hasDowngrade ? MAX_DOWNGRADE_RETRY_DELAY_MS : MAX_NORMAL_RETRY_DELAY_MS;
       const backoffMs = calculateBackoffMs(state.outbox.failureCount, maxDelayMs);
       await delay(Math.min(Math.max(backoffMs, payload.retryAfterMs ?? 0), maxDelayMs));

@@ -19,13 +19,14 @@ export const selectPendingDowngrades = createSelector([selectAccountItems], (ite
 );
 
 export function selectSendableDowngrades(state: RootState): OutboxItem[] {
-  return selectIsSignedIn(state) || selectIsSignOutPending(state)
-    ? selectPendingDowngrades(state)
-    : [];
+  if (!selectIsSignedIn(state) && !selectIsSignOutPending(state)) return [];
+  // The sign-out goes last, because the other downgrades need the session.
+  const downgrades = selectPendingDowngrades(state);
+  const otherDowngrades = downgrades.filter((item) => item.kind !== SIGN_OUT_KIND);
+  return otherDowngrades.length > 0 ? otherDowngrades : downgrades;
 }
 
 export function selectSendableNormalItems(state: RootState): OutboxItem[] {
-  if (selectPendingDowngrades(state).length > 0) return [];
-  if (selectIsSignOutPending(state)) return selectPendingItems(state, SIGN_OUT_KIND);
-  return selectIsSignedIn(state) ? selectAccountItems(state) : [];
+  const canSend = selectIsSignedIn(state) && selectPendingDowngrades(state).length === 0;
+  return canSend ? selectAccountItems(state) : [];
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { ApiError, isRetryableError } from '../../api/ApiError';
+import { ApiError, isRetryableError, NO_RESPONSE } from '../../api/ApiError';
 import type { ApiRequest } from '../../api/types';
 import { callWithStoredToken } from '../connection/callApi';
 import { createSerialThunk } from '../createSerialThunk';
@@ -95,6 +95,16 @@ export function flushOutbox(): AppThunk<Promise<void>> {
   };
 }
 
+/** Sends the pending downgrades, and rejects like an unanswered request if one remains. */
+export function requireDeliveredDowngrades(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectPendingDowngrades(getState()).length > 0) await dispatch(flushOutbox());
+    const [item] = selectPendingDowngrades(getState());
+    if (item)
+      throw new ApiError({ code: NO_RESPONSE, message: `${item.request.route} is pending` });
+  };
+}
+
 /**
  * Queues a request synchronously. The promise resolves after the first attempt, or without one if
  * the request has to wait. It does not reject when the attempt fails. A downgrade's first attempt
@@ -109,8 +119,10 @@ export function enqueueRequest(
     const accountId = selectAccountId(getState());
     dispatch(requestEnqueued({ ...outboxRequest, id, accountId, failureCount: 0 }));
 
+    if (outboxRequest.priority === 'normal') return dispatch(drainOutbox());
+
     const downgrade = selectSendableDowngrades(getState()).find((item) => item.id === id);
-    if (!downgrade) return dispatch(drainOutbox());
+    if (!downgrade) return dispatch(flushOutbox());
     const error = await dispatch(deliverItem(downgrade, firstAttemptRequest));
     if (!error) void dispatch(flushOutbox());
   };

@@ -1,10 +1,10 @@
-import { ApiError, ignoreApiError, NO_RESPONSE } from '../../api/ApiError';
+import { ignoreApiError } from '../../api/ApiError';
 import type { ApiRequest, ApiSchemas } from '../../api/types';
+import { getUtcOffsetMinutes } from '../../domain/timeZone';
 import { callApi } from '../connection/callApi';
 import { createSerialThunk } from '../createSerialThunk';
 import { pairingEnded } from '../events';
-import { selectPendingDowngrades } from '../outbox/selectors';
-import { enqueueRequest, flushOutbox } from '../outbox/thunks';
+import { enqueueRequest, requireDeliveredDowngrades } from '../outbox/thunks';
 import type { AppThunk } from '../types';
 import { selectPairing } from './selectors';
 import { pairingLeft, pairingLost, pairingReceived, type Pairing } from './slice';
@@ -60,14 +60,8 @@ export const fetchPairing: () => AppThunk<Promise<void>> = createSerialThunk(
 );
 
 function sendPairingRequest(request: PairingRequest): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (selectPendingDowngrades(getState()).length > 0) await dispatch(flushOutbox());
-    if (selectPendingDowngrades(getState()).length > 0) {
-      throw new ApiError({
-        code: NO_RESPONSE,
-        message: `${request.route} waits for a pending consent downgrade`,
-      });
-    }
+  return async (dispatch) => {
+    await dispatch(requireDeliveredDowngrades());
     dispatch(receivePairing(await dispatch(callApi(request))));
   };
 }
@@ -84,7 +78,7 @@ export function confirmPairing(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const pairing = selectPairing(getState());
     if (!pairing) return;
-    const body = { utcOffsetMinutes: -new Date(clock.getTime()).getTimezoneOffset() };
+    const body = { utcOffsetMinutes: getUtcOffsetMinutes(clock.getTime()) };
     await dispatch(
       sendPairingRequest({
         route: 'POST /pairings/{id}/confirm',

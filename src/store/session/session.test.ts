@@ -59,6 +59,15 @@ describe('while signed in', () => {
     expect(app.server.listRequests('POST /auth/verify')).toEqual([]);
   });
 
+  it('sends the sign-out while a step upload is in flight', async () => {
+    delayResponse(app, 'PUT /steps', { body: { skippedDates: [] } });
+    await recordSteps(app, 4_000);
+
+    await app.dispatch(signOut());
+
+    expect(selectIsSignOutPending(app.getState())).toBe(false);
+  });
+
   it('ends the session on a 401 and keeps the steps', async () => {
     app.server.setResponse('PUT /steps', UNAUTHORIZED);
 

@@ -1,9 +1,8 @@
-import { ApiError, NO_RESPONSE } from '../../api/ApiError';
 import type { ApiRequest, ApiResponse } from '../../api/types';
 import { callPublicApi } from '../connection/callApi';
 import { sessionEnded, signedIn } from '../events';
 import { SIGN_OUT_KIND } from '../outbox/slice';
-import { enqueueRequest, flushOutbox } from '../outbox/thunks';
+import { enqueueRequest, requireDeliveredDowngrades } from '../outbox/thunks';
 import { fetchPairing } from '../pairing/thunks';
 import { mergeAccountProfile } from '../profile/thunks';
 import { mergeAccountHistory } from '../steps/history';
@@ -44,10 +43,7 @@ export function verifySignIn(credentials: SignInCredentials): AppThunk<Promise<v
   return async (dispatch, getState) => {
     if (selectIsSignedIn(getState())) return;
     // A new token would replace the one that the pending downgrades need.
-    await dispatch(flushOutbox());
-    if (selectIsSignOutPending(getState())) {
-      throw new ApiError({ code: NO_RESPONSE, message: 'The previous sign-out is unconfirmed' });
-    }
+    if (selectIsSignOutPending(getState())) await dispatch(requireDeliveredDowngrades());
     const response = await dispatch(
       callPublicApi({ route: 'POST /auth/verify', body: credentials }),
     );
@@ -55,27 +51,21 @@ export function verifySignIn(credentials: SignInCredentials): AppThunk<Promise<v
   };
 }
 
+export function enqueueSignOut(): AppThunk<Promise<void>> {
+  return enqueueRequest({
+    kind: SIGN_OUT_KIND,
+    key: SIGN_OUT_KIND,
+    priority: 'downgrade',
+    request: { route: 'DELETE /auth/session' },
+    rejectionMessage: null,
+  });
+}
+
 /** Takes effect on the phone at once. The promise resolves after the first attempt to send it. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (!selectIsSignedIn(getState())) return;
     dispatch(sessionEnded({ reason: 'signOut' }));
-    dispatch(enqueueSignOut());
-    await dispatch(flushOutbox());
-  };
-}
-
-/** The request has normal priority so that it follows the downgrades, which need the session. */
-export function enqueueSignOut(): AppThunk {
-  return (dispatch) => {
-    void dispatch(
-      enqueueRequest({
-        kind: SIGN_OUT_KIND,
-        key: SIGN_OUT_KIND,
-        priority: 'normal',
-        request: { route: 'DELETE /auth/session' },
-        rejectionMessage: null,
-      }),
-    );
+    await dispatch(enqueueSignOut());
   };
 }

@@ -6,6 +6,7 @@ import { mergeDays } from '../../domain/mergeDays';
 import { deviceTimeZone } from '../../domain/timeZone';
 import { callApi } from '../connection/callApi';
 import { createSerialThunk } from '../createSerialThunk';
+import { flushOutbox } from '../outbox/thunks';
 import { selectProfile } from '../profile/selectors';
 import { selectAccountId, selectIsSignedIn } from '../session/selectors';
 import type { AppThunk, RootState } from '../types';
@@ -83,10 +84,11 @@ export const mergeAccountHistory = createSerialThunk(async (dispatch, getState) 
   await dispatch(refreshSteps());
 });
 
-/** Brings the days up to date for a background task. The caller then flushes the outbox. */
+/** Reads and uploads the steps. A background task awaits it, so that it is not suspended early. */
 export function syncSteps(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(refreshSteps());
     await dispatch(mergeAccountHistory());
+    await dispatch(flushOutbox());
   };
 }
