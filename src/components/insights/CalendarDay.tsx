@@ -6,7 +6,7 @@ import { calculateProgress, isGoalMet, type DayProgress } from '../../domain/day
 import { formatDate } from '../../domain/formatTimes';
 import { radius, useTheme } from '../../theme';
 import { Icon, ProgressRings, Text, useIsCompact } from '../ui';
-import { describeSteps, formatDayOfMonth } from './insightLabels';
+import { describeSteps } from './insightLabels';
 
 const RING_WIDTH = 2;
 
@@ -54,7 +54,7 @@ export function CalendarDay({ date, todayDate, day, isMetByBoth }: CalendarDayPr
         tone={isMet || date === todayDate ? 'self' : undefined}
         maxFontSizeMultiplier={1.3}
       >
-        {formatDayOfMonth(date)}
+        {formatDate(date, 'dayOfMonth')}
       </Text>
       {isMetByBoth && (
         <View style={[styles.badge, { backgroundColor: colors.surface }]}>

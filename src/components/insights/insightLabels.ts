@@ -10,22 +10,14 @@ function formatDayRange({ from, to }: DateRange, todayDate: IsoDate): string {
   const yearSuffix = todayDate.startsWith(year) ? '' : ` ${year}`;
   if (from === to) return formatDate(to, 'full') + yearSuffix;
   return from.slice(0, 7) === to.slice(0, 7)
-    ? `${formatDayOfMonth(from)}–${formatDate(to, 'dayMonth')}${yearSuffix}`
+    ? `${formatDate(from, 'dayOfMonth')}–${formatDate(to, 'dayMonth')}${yearSuffix}`
     : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}${yearSuffix}`;
 }
 
 function formatMonthRange({ from, to }: DateRange): string {
   return from.slice(0, 7) === to.slice(0, 7)
     ? formatDate(to, 'monthYear')
-    : [from, to].map((date) => `${formatShortMonth(date)} ${date.slice(0, 4)}`).join(' – ');
-}
-
-function formatShortMonth(date: IsoDate): string {
-  return formatDate(date, 'month').slice(0, 3);
-}
-
-export function formatDayOfMonth(date: IsoDate): string {
-  return String(Number(date.slice(-2)));
+    : `${formatDate(from, 'shortMonthYear')} – ${formatDate(to, 'shortMonthYear')}`;
 }
 
 export function formatPeriod(
@@ -37,7 +29,7 @@ export function formatPeriod(
 }
 
 export function formatAxisLabel({ range }: ChartBar, granularity: Granularity): string {
-  if (granularity === 'monthly') return formatShortMonth(range.from);
+  if (granularity === 'monthly') return formatDate(range.from, 'shortMonth');
   return formatDate(range.from, granularity === 'daily' ? 'weekdayInitial' : 'short');
 }
 
