@@ -7,3 +7,7 @@ it.each(['K7M2QX', 'k7m2qx', ' K7M 2QX\n', 'k7m-2qx', 'K7M2QXA'])('reads %j as K
 it('finds the code in a pasted invite message', () => {
   expect(normalizeCode(formatInviteMessage('K7M2QX'))).toBe('K7M2QX');
 });
+
+it('converts local digits to ASCII', () => {
+  expect(normalizeCode('١٢٣٤٥٦')).toBe('123456');
+});

@@ -1,3 +1,5 @@
+import { convertToAsciiDigit } from './wholeNumbers';
+
 export const CODE_LENGTH = 6;
 
 const INVITE_URL_PREFIX = 'alongside://pair?code=';
@@ -14,6 +16,7 @@ export function formatInviteMessage(inviteCode: string): string {
 export function normalizeCode(text: string): string {
   return (text.split(INVITE_URL_PREFIX)[1] ?? text)
     .toUpperCase()
+    .replace(/\D/g, convertToAsciiDigit)
     .replace(/[^A-Z0-9]/g, '')
     .slice(0, CODE_LENGTH);
 }

@@ -45,7 +45,7 @@ export function usePairingPrompt(): PairingPrompt {
   return {
     icon: 'person-add',
     title: 'Better with two',
-    message: 'See each other’s steps and keep one streak together.',
+    message: 'Follow each other’s steps, send a cheer and build a streak together.',
     ...outcomeNotice,
     action: { label: 'Invite a partner', onPress: openPairing },
   };

@@ -10,7 +10,7 @@ import { TodayCard } from '../components/home/TodayCard';
 import { NoticeList } from '../components/sharing/NoticeList';
 import { SharingBanner } from '../components/sharing/SharingBanner';
 import { Notice, Screen } from '../components/ui';
-import { isGoalMet } from '../domain/days';
+import { calculateProgress, isGoalMet } from '../domain/days';
 import { formatDate, formatTime } from '../domain/formatTimes';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useEncouragementSender } from '../hooks/useEncouragementSender';
@@ -29,6 +29,7 @@ import { openStepSettings } from '../store/profile/thunks';
 import { selectIsSignedIn } from '../store/session/selectors';
 import {
   selectAreStepsUnavailable,
+  selectIsGoalCelebrated,
   selectPersonalStreak,
   selectShiftedDayEnd,
   selectStepPermission,
@@ -81,9 +82,9 @@ function TodaySection(): ReactElement {
   const week = useAppSelector(selectWeekProgress);
   const streak = useAppSelector(selectPersonalStreak);
   const partnerToday = useAppSelector(selectPartnerToday);
-  const hasPartnerRing = useAppSelector((state) => selectPartner(state)?.areStepsHidden === false);
-  const isCelebrated = useAppSelector((state) => state.steps.celebratedDate === today.date);
-  const partnerProgress = partnerToday ? (partnerToday.steps ?? 0) / partnerToday.goal : 0;
+  const partner = useAppSelector(selectPartner);
+  const isCelebrated = useAppSelector(selectIsGoalCelebrated);
+  const partnerProgress = partnerToday ? calculateProgress(partnerToday) : 0;
 
   const endCelebration = useCallback(
     () => dispatch(goalCelebrated(today.date)),
@@ -95,7 +96,8 @@ function TodaySection(): ReactElement {
       today={today}
       week={week}
       streak={streak}
-      partnerProgress={hasPartnerRing ? partnerProgress : undefined}
+      isPaired={partner !== null}
+      partnerProgress={partner && !partner.areStepsHidden ? partnerProgress : undefined}
       isCelebrating={isGoalMet(today) && !isCelebrated && isFocused && isForeground}
       onCelebrationEnd={endCelebration}
     />

@@ -7,6 +7,7 @@ import { PairingSuccess } from '../components/pairing/PairingSuccess';
 import { Button, Notice, Screen, ScreenIntro } from '../components/ui';
 import { normalizeCode } from '../domain/codes';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useNotificationOffer } from '../hooks/useNotificationOffer';
 import { usePairingOutcomeNotice } from '../hooks/usePairingOutcomeNotice';
 import { useRequest } from '../hooks/useRequest';
 import { useRequireSignIn } from '../hooks/useRequireSignIn';
@@ -22,7 +23,11 @@ function InviteSection({ isSecondary }: { isSecondary: boolean }): ReactElement 
   const { isPending, errorMessage, sendRequest } = useRequest();
   return (
     <>
-      <ScreenIntro icon="heart" title="Walk with someone">
+      <ScreenIntro
+        icon="heart"
+        iconSize={outcomeNotice ? 'regular' : 'large'}
+        title="Walk with someone"
+      >
         Pair with one person you trust. You’ll see each other’s steps, and location stays off.
       </ScreenIntro>
       {outcomeNotice && <Notice {...outcomeNotice} />}
@@ -43,8 +48,10 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
   const requireSignIn = useRequireSignIn('pairing');
   const pairing = useAppSelector(selectPairing);
   const { displayName } = useAppSelector(selectProfile);
+  const notificationOffer = useNotificationOffer('Know the moment they join.');
   const joinRequest = useRequest();
   const confirmRequest = useRequest();
+  // Null until the user starts to enter a code or opens an invite link.
   const [code, setCode] = useState<string | null>(null);
   const [appliedParams, setAppliedParams] = useState<typeof route.params>();
 
@@ -52,6 +59,11 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
   if (route.params !== appliedParams) {
     setAppliedParams(route.params);
     if (route.params?.code) setCode(normalizeCode(String(route.params.code)));
+  }
+
+  function changeCode(nextCode: string): void {
+    setCode(nextCode);
+    joinRequest.clearError();
   }
 
   async function submitCode(): Promise<void> {
@@ -88,50 +100,62 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
         displayName={displayName}
         partnerName={partnerName}
         onDone={navigation.goBack}
-        onEnterCode={() => setCode('')}
+        onEnterCode={() => changeCode('')}
       />
     );
   }
 
-  return (
-    <Screen title="Pairing" onBack={navigation.goBack}>
-      {(!pairing || pairing.status === 'expired') && <InviteSection isSecondary={Boolean(code)} />}
-      {pairing?.status === 'invited' &&
-        pairing.inviteCode !== null &&
-        pairing.expiresAt !== null && (
-          <>
-            <ScreenIntro title="Send this code">
-              When your partner enters it in Alongside, you’ll both be asked to confirm.
-            </ScreenIntro>
-            <InviteCard inviteCode={pairing.inviteCode} expiresAt={pairing.expiresAt} />
-          </>
-        )}
-      {pairing?.status === 'active' && (
-        <ScreenIntro icon="heart" title="One partner at a time">
+  const joinForm = (
+    <JoinForm
+      title={pairing?.status === 'invited' ? 'Got their code instead?' : 'Join with a code'}
+      code={code ?? ''}
+      isPending={joinRequest.isPending}
+      errorMessage={joinRequest.errorMessage}
+      onChange={changeCode}
+      onSubmit={() => requireSignIn(submitCode)}
+    />
+  );
+
+  if (pairing?.status === 'active') {
+    return (
+      <Screen title="Pairing" onBack={navigation.goBack}>
+        <ScreenIntro icon="heart" iconSize="large" title="One partner at a time">
           You’re paired with {partnerName}. That pairing has to end before a new one can start.
         </ScreenIntro>
-      )}
-      <JoinForm
-        title={pairing?.status === 'invited' ? 'Got their code instead?' : 'Have a code?'}
-        code={code ?? ''}
-        isPending={joinRequest.isPending}
-        errorMessage={joinRequest.errorMessage}
-        onChange={(nextCode) => {
-          setCode(nextCode);
-          joinRequest.clearError();
-        }}
-        onSubmit={() => requireSignIn(submitCode)}
-      />
-      {pairing?.status === 'invited' && (
-        <Button label="Cancel invite" variant="plain" onPress={() => dispatch(endPairing())} />
-      )}
-      {pairing?.status === 'active' && (
+        {joinForm}
         <Button
           label="Manage current pairing"
           variant="plain"
           onPress={() => navigation.navigate('SharingSettings')}
         />
+      </Screen>
+    );
+  }
+
+  if (pairing?.status === 'invited' && pairing.inviteCode !== null && pairing.expiresAt !== null) {
+    return (
+      <Screen title="Pairing" onBack={navigation.goBack}>
+        <ScreenIntro title="Send this code">
+          When your partner enters it in Alongside, you’ll both be asked to confirm.
+        </ScreenIntro>
+        <InviteCard inviteCode={pairing.inviteCode} expiresAt={pairing.expiresAt} />
+        {notificationOffer && <Notice {...notificationOffer} />}
+        {joinForm}
+        <Button label="Cancel invite" variant="plain" onPress={() => dispatch(endPairing())} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Pairing" onBack={navigation.goBack}>
+      {route.params?.code && code !== null ? (
+        <ScreenIntro icon="heart" iconSize="large" title="You’re invited">
+          Join to see who sent this code. Then you each confirm.
+        </ScreenIntro>
+      ) : (
+        <InviteSection isSecondary={Boolean(code)} />
       )}
+      {joinForm}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { STEP_SOURCE_NAMES } from '../components/account/stepSources';
 import { StepsUnavailableNotice } from '../components/account/StepsUnavailableNotice';
-import { Button, Notice, OptionGroup, OptionRow, Screen, ScreenIntro } from '../components/ui';
+import { Button, OptionGroup, OptionRow, Screen, ScreenIntro, Text } from '../components/ui';
 import { useServices } from '../contexts/ServicesContext';
 import type { CountSource } from '../domain/days';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
@@ -64,12 +64,17 @@ export function StepSourceScreen({ navigation }: RootScreenProps<'StepSource'>):
         isRefused ? (
           <Button label="Continue anyway" onPress={leaveScreen} />
         ) : (
-          <Button label="Continue" isLoading={isRequesting} onPress={requestAccess} />
+          <>
+            <Text variant="caption" color="textSecondary" align="center">
+              Your phone will ask for permission next. Alongside only reads your step count.
+            </Text>
+            <Button label="Continue" isLoading={isRequesting} onPress={requestAccess} />
+          </>
         )
       }
     >
-      <ScreenIntro icon="footsteps" title="Count your steps">
-        Choose where they come from. You can change this later.
+      <ScreenIntro icon="footsteps" iconSize="large" title="Count your steps">
+        Choose where Alongside gets them from. You can change this later.
       </ScreenIntro>
       <OptionGroup label="Step source">
         {SOURCE_OPTIONS.map(({ source, icon, description }) => (
@@ -83,17 +88,11 @@ export function StepSourceScreen({ navigation }: RootScreenProps<'StepSource'>):
           />
         ))}
       </OptionGroup>
-      {isRefused ? (
+      {isRefused && (
         <StepsUnavailableNotice
           source={refusal.source}
           isMissing={refusal.permission === 'unavailable'}
           onOpenSettings={() => dispatch(openStepSettings())}
-        />
-      ) : (
-        <Notice
-          tone="partner"
-          icon="lock-closed-outline"
-          message="Your phone will ask for permission next. Alongside reads your step count and nothing else."
         />
       )}
     </Screen>

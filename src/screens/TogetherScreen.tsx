@@ -21,6 +21,7 @@ import { listDates } from '../domain/dates';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useEncouragementList } from '../hooks/useEncouragementList';
 import { useEncouragementSender } from '../hooks/useEncouragementSender';
+import { useNotificationOffer } from '../hooks/useNotificationOffer';
 import { useOpenStride } from '../hooks/useOpenStride';
 import { usePairingPrompt } from '../hooks/usePairingPrompt';
 import { useRefreshProgress } from '../hooks/useRefreshProgress';
@@ -42,6 +43,7 @@ function CoupleSection({ partner }: PartnerProps): ReactElement {
   const today = useAppSelector(selectToday);
   const week = useAppSelector(selectWeekProgress);
   const encouragementSender = useEncouragementSender(displayName);
+  const notificationOffer = useNotificationOffer(`Know when ${displayName} cheers you on.`);
 
   return (
     <View style={styles.listHeader}>
@@ -61,6 +63,7 @@ function CoupleSection({ partner }: PartnerProps): ReactElement {
         />
       )}
       <EncouragementBar {...encouragementSender} />
+      {notificationOffer && <Notice {...notificationOffer} />}
     </View>
   );
 }

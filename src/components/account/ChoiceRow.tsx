@@ -25,6 +25,7 @@ export function ChoiceRow<Value extends string | number>({
       <ListRow
         title={title}
         icon={icon}
+        tone="self"
         value={selectedOption?.label}
         onPress={() => setIsOpen(true)}
       />

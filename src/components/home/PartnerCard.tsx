@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isGoalMet, type DayProgress } from '../../domain/days';
+import { calculateProgress, isGoalMet, type DayProgress } from '../../domain/days';
 import { formatNumber, formatPercent } from '../../domain/formatNumbers';
 import { formatAge } from '../../domain/formatTimes';
 import type { PartnerLocation } from '../../domain/partnerLocation';
 import type { Streak } from '../../domain/streaks';
 import { spacing } from '../../theme';
 import { LocationBadge } from '../location/LocationBadge';
-import { Avatar, Card, Divider, Icon, Row, Text, Touchable } from '../ui';
+import { Avatar, Card, Divider, Icon, Row, StatValue, Text, Touchable } from '../ui';
 
 interface PartnerCardProps {
   displayName: string;
@@ -49,15 +49,15 @@ function StepCount({ today }: Pick<PartnerCardProps, 'today'>): ReactElement {
   }
   return (
     <View accessible style={styles.stepCount}>
+      <StatValue tone="partner">{formatNumber(today.steps)}</StatValue>
       <Row gap="xs">
-        {isGoalMet(today) && <Icon name="checkmark-circle" size={18} tone="partner" />}
-        <Text variant="stat" tone="partner">
-          {formatNumber(today.steps)}
+        {isGoalMet(today) && <Icon name="checkmark-circle" size={14} tone="partner" />}
+        <Text variant="caption" color="textSecondary">
+          {isGoalMet(today)
+            ? 'Goal met'
+            : `${formatPercent(calculateProgress(today))} of ${formatNumber(today.goal)}`}
         </Text>
       </Row>
-      <Text variant="caption" color="textSecondary">
-        {formatPercent(today.steps / today.goal)} of {formatNumber(today.goal)}
-      </Text>
     </View>
   );
 }
@@ -78,7 +78,7 @@ export function PartnerCard({
         <Row style={styles.identity}>
           <Avatar name={displayName} tone="partner" />
           <View style={styles.text}>
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={1}>
               {displayName}
             </Text>
             <Text variant="caption" color="textSecondary">
@@ -119,7 +119,7 @@ export function PartnerCard({
 
 const styles = StyleSheet.create({
   // The row wraps once large text leaves less than this basis.
-  identity: { flexGrow: 1, flexBasis: '52%' },
+  identity: { flexGrow: 1, flexBasis: '50%' },
   text: { flex: 1 },
   stepCount: { alignItems: 'flex-end', marginLeft: 'auto' },
   location: { justifyContent: 'center', marginVertical: -spacing.sm },

@@ -2,20 +2,20 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isGoalMet, type DayProgress } from '../../domain/days';
-import { formatCount, formatNumber, formatPercent } from '../../domain/formatNumbers';
+import type { DayProgress } from '../../domain/days';
+import { formatCount, formatNumber } from '../../domain/formatNumbers';
 import { formatDuration } from '../../domain/formatTimes';
 import type { Streak } from '../../domain/streaks';
 import { spacing } from '../../theme';
-import { Badge, Card, Icon, ProgressBar, ProgressRings, Row, Text, useIsCompact } from '../ui';
+import { Badge, Card, ProgressBar, Row, Text, useIsCompact } from '../ui';
 import { GoalCelebration } from './GoalCelebration';
-
-type StepProgress = Pick<DayProgress, 'steps' | 'goal'>;
+import { TodayRings } from './TodayRings';
 
 interface TodayCardProps {
-  today: StepProgress;
+  today: DayProgress;
   week: { steps: number; goal: number };
   streak: Streak;
+  isPaired: boolean;
   partnerProgress?: number;
   isCelebrating: boolean;
   onCelebrationEnd: () => void;
@@ -24,9 +24,10 @@ interface TodayCardProps {
 const WALKING_STEPS_PER_MINUTE = 100;
 /** A longer estimate discourages more than it helps. */
 const MAX_ESTIMATE_MINUTES = 90;
-const MIN_SIX_DIGIT_COUNT = 100_000;
+/** `paired` leaves room for the partner card and the sharing line without scrolling. */
+const RING_SIZES = { compact: 192, paired: 228, unpaired: 272 };
 
-function describeRemainingSteps({ steps, goal }: StepProgress): { title: string; detail?: string } {
+function describeRemainingSteps({ steps, goal }: DayProgress): { title: string; detail?: string } {
   if (steps === null) return { title: 'Waiting for steps' };
   if (steps >= goal) return { title: 'Goal met', detail: 'nicely done' };
 
@@ -59,44 +60,20 @@ export function TodayCard({
   today,
   week,
   streak,
+  isPaired,
   partnerProgress,
   isCelebrating,
   onCelebrationEnd,
 }: TodayCardProps): ReactElement {
   const isCompact = useIsCompact();
-  const { steps, goal } = today;
-  const progress = (steps ?? 0) / goal;
-  const ringSize = isCompact ? 204 : 228;
-  const count = steps === null ? 'No data' : formatNumber(steps);
-  const goalText =
-    steps === null
-      ? `Goal: ${formatNumber(goal)}`
-      : `${formatPercent(progress)} of ${formatNumber(goal)}`;
-  const isCountWide = steps === null || steps >= MIN_SIX_DIGIT_COUNT;
+  const regularRingSize = isPaired ? RING_SIZES.paired : RING_SIZES.unpaired;
+  const ringSize = isCompact ? RING_SIZES.compact : regularRingSize;
   const remaining = describeRemainingSteps(today);
 
   return (
     <Card>
-      <View style={styles.rings}>
-        <ProgressRings
-          size={ringSize}
-          strokeWidth={ringSize * 0.07}
-          selfProgress={progress}
-          partnerProgress={partnerProgress}
-          label={`Steps today: ${count}. ${goalText}.`}
-        >
-          <Icon name={isGoalMet(today) ? 'checkmark-circle' : 'footsteps'} tone="self" />
-          <Text
-            variant={isCountWide ? 'title' : 'display'}
-            allowFontScaling={false}
-            style={isCompact && !isCountWide && styles.compactCount}
-          >
-            {count}
-          </Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-            {goalText}
-          </Text>
-        </ProgressRings>
+      <View style={[styles.rings, !isPaired && styles.unpairedRings]}>
+        <TodayRings size={ringSize} today={today} partnerProgress={partnerProgress} />
         {isCelebrating && <GoalCelebration ringSize={ringSize} onEnd={onCelebrationEnd} />}
       </View>
       <Row isSpread gap="sm" style={streak.best === 0 && styles.centered}>
@@ -128,7 +105,7 @@ export function TodayCard({
 
 const styles = StyleSheet.create({
   rings: { alignSelf: 'center' },
-  compactCount: { fontSize: 35, lineHeight: 42 },
+  unpairedRings: { marginVertical: spacing.sm },
   centered: { justifyContent: 'center' },
   remaining: { flexShrink: 1 },
   week: { gap: spacing.sm },

@@ -14,7 +14,7 @@ type PairedAvatarsProps = Record<'self' | 'partner', Person>;
 /** Both people's avatars. Each outline turns from dashed to solid when that person confirms. */
 export function PairedAvatars(people: PairedAvatarsProps): ReactElement {
   const { colors, tones } = useTheme();
-  const size = useIsCompact() ? 52 : 88;
+  const size = useIsCompact() ? 52 : 96;
   return (
     <Row style={styles.row}>
       {(['self', 'partner'] as const).map((tone) => (
@@ -22,7 +22,11 @@ export function PairedAvatars(people: PairedAvatarsProps): ReactElement {
           key={tone}
           style={[
             styles.outline,
-            { backgroundColor: colors.background, borderColor: tones[tone].graphic },
+            {
+              marginHorizontal: -size / 6,
+              backgroundColor: colors.background,
+              borderColor: tones[tone].graphic,
+            },
             !people[tone].isConfirmed && styles.unconfirmed,
           ]}
         >
@@ -36,7 +40,6 @@ export function PairedAvatars(people: PairedAvatarsProps): ReactElement {
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', marginBottom: spacing.sm },
   outline: {
-    marginHorizontal: -spacing.lg,
     padding: spacing.xs,
     borderWidth: 3,
     borderRadius: radius.pill,

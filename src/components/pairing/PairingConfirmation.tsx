@@ -22,7 +22,7 @@ const PAIRING_TERMS: Feature[] = [
     icon: 'footsteps',
     tone: 'self',
     title: 'Steps are shared',
-    description: 'From today on. You can hide yours.',
+    description: 'From today, unless hidden.',
   },
   {
     icon: 'shield-checkmark',
@@ -34,7 +34,7 @@ const PAIRING_TERMS: Feature[] = [
     icon: 'exit-outline',
     tone: 'neutral',
     title: 'Leave any time',
-    description: 'Either of you can end the pairing.',
+    description: 'Either of you can end it.',
   },
 ];
 
@@ -83,7 +83,7 @@ export function PairingConfirmation({
         >
           {isConfirmedBySelf
             ? 'You’ve confirmed. Nothing is shared until they do too.'
-            : 'Confirm only if this is who you expected.'}
+            : 'Make sure it’s who you expected.'}
         </ScreenIntro>
         <Card>
           <FeatureList features={PAIRING_TERMS} />

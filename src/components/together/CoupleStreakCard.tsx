@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IsoDate } from '../../domain/dates';
-import type { DayProgress } from '../../domain/days';
+import { calculateProgress, type DayProgress } from '../../domain/days';
 import { formatCount, formatNumber, formatPercent } from '../../domain/formatNumbers';
 import { formatDate } from '../../domain/formatTimes';
 import type { Streak } from '../../domain/streaks';
@@ -24,7 +24,7 @@ interface CoupleStreakCardProps {
 /** Returns the fraction of the goal reached on `date`, or null without a count. */
 function findProgress(days: DayProgress[], date: IsoDate): number | null {
   const day = days.find((candidate) => candidate.date === date);
-  return day && day.steps !== null ? day.steps / day.goal : null;
+  return day && day.steps !== null ? calculateProgress(day) : null;
 }
 
 function describeProgress(days: DayProgress[] | null, date: IsoDate): string {

@@ -51,7 +51,7 @@ export function CodeField({
               key={index}
               style={[
                 styles.cell,
-                { backgroundColor: colors.surface, borderColor: getBorderColor(index) },
+                { backgroundColor: colors.surfaceAlt, borderColor: getBorderColor(index) },
               ]}
             >
               <Text variant="stat">{value[index]}</Text>

@@ -10,18 +10,27 @@ import { useIsCompact } from './useIsCompact';
 interface ScreenIntroProps {
   /** Left out on small phones, so that the fields stay above the keyboard. */
   icon?: IconName;
+  /** `large` suits a screen on which no keyboard opens by itself. */
+  iconSize?: keyof typeof ILLUSTRATION_SIZES;
   title: string;
   children: ReactNode;
 }
 
+const ILLUSTRATION_SIZES = { regular: 88, large: 148 };
+
 /** The question or task at the top of a form, with one sentence of explanation. */
-export function ScreenIntro({ icon, title, children }: ScreenIntroProps): ReactElement {
+export function ScreenIntro({
+  icon,
+  iconSize = 'regular',
+  title,
+  children,
+}: ScreenIntroProps): ReactElement {
   const isCompact = useIsCompact();
   return (
     <View style={styles.intro}>
       {icon && !isCompact && (
         <View style={styles.illustration}>
-          <RingIllustration icon={icon} size={96} />
+          <RingIllustration icon={icon} size={ILLUSTRATION_SIZES[iconSize]} />
         </View>
       )}
       <Text role="heading" variant={isCompact ? 'stat' : 'title'} align="center">
@@ -36,5 +45,5 @@ export function ScreenIntro({ icon, title, children }: ScreenIntroProps): ReactE
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.sm, marginBottom: spacing.md, paddingHorizontal: spacing.sm },
-  illustration: { alignSelf: 'center', marginBottom: spacing.md },
+  illustration: { alignSelf: 'center', marginVertical: spacing.md },
 });
