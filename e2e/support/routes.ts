@@ -7,7 +7,7 @@ import {
 import { createThumbnail } from '../../src/domain/routeThumbnail';
 import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
 import { writeRoute } from '../../src/store/routes/routeStorage';
-import { HOUR_MS, START_TIME } from './environment';
+import { DAY_MS, MINUTE_MS, START_TIME } from './environment';
 import type { Phone } from './phone';
 
 /** Paths along the streets of the SVG map, one compass direction per block. */
@@ -51,11 +51,12 @@ function createStreetRoute(path: string, startedAt: number) {
 }
 
 /** Stores `routeCount` past routes on a phone that has not opened the Routes tab yet. */
-export async function seedRoutes({ page }: Phone, routeCount: number, intervalMs = 79.3 * HOUR_MS) {
+export async function seedRoutes({ page }: Phone, routeCount: number) {
   const entries: [string, string][] = [];
   const storage = { setItem: async (key, value) => void entries.push([key, value]) };
   for (let index = 0; index < routeCount; index += 1) {
-    const startedAt = Math.round(Date.parse(START_TIME) - HOUR_MS - index * intervalMs);
+    const startedAt =
+      Date.parse(START_TIME) - index * 3 * DAY_MS - (48 + (index % 3) * 283) * MINUTE_MS;
     const route = createStreetRoute(PATHS[index % PATHS.length], startedAt);
     await writeRoute(storage as KeyValueStorage, null, route);
   }
@@ -68,7 +69,7 @@ export async function seedRoutes({ page }: Phone, routeCount: number, intervalMs
 
 export async function listRouteKeys({ page }: Phone) {
   const keys = await page.evaluate(() => devPhone.services.storage.getAllKeys());
-  return keys.filter((key) => key.startsWith('route/'));
+  return keys.filter((key) => key.startsWith('route/')).sort();
 }
 
 export function findRouteRows(phone: Phone) {

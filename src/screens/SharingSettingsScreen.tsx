@@ -47,7 +47,7 @@ function VisibilityNotice({ summary }: { summary: SharingSummary }): ReactElemen
   const { partnerName, visibleData, locationNote, icon, tone = 'partner' } = summary;
   const message = (
     <>
-      <Strong>Right now {partnerName} sees</Strong> {visibleData ?? 'only your name'}.{' '}
+      <Strong>Right now {partnerName} sees</Strong> {visibleData ?? 'only your name'}.{'\n'}
       {locationNote}
     </>
   );

@@ -19,12 +19,12 @@ export const BASEMAP_COLORS = {
     avenue: '#FFFFFF',
   },
   dark: {
-    land: '#1D1A18',
-    building: '#23201D',
-    park: '#1F2D23',
-    water: '#1B2C36',
-    street: '#2E2A26',
-    avenue: '#3A3530',
+    land: '#12100F',
+    building: '#171513',
+    park: '#16231A',
+    water: '#14242E',
+    street: '#221F1C',
+    avenue: '#302B27',
   },
 };
 
@@ -32,6 +32,8 @@ export const BASEMAP_COLORS = {
 const AVENUE_SPACING = 4;
 const RIVER_SPACING = 22;
 const RIVER_WIDTH = 1.3;
+const STREET_WIDTH = 0.1;
+const FOOTPATH_WIDTH = 0.025;
 const MAX_DRAWN_RADIUS = 60;
 const MAX_RADIUS_WITH_STREETS = 40;
 const MAX_RADIUS_WITH_BUILDINGS = 14;
@@ -121,9 +123,12 @@ export const Basemap = memo(function Basemap({
         <Path d={formatCells(1, formatBuildings)} fill={colors.building} />
       )}
       {radius <= MAX_RADIUS_WITH_STREETS && (
-        <Path d={formatRoads(1)} stroke={colors.street} strokeWidth={0.1} />
+        <Path d={formatRoads(1)} stroke={colors.street} strokeWidth={STREET_WIDTH} />
       )}
       <Path d={formatCells(AVENUE_SPACING, formatPark)} fill={colors.park} />
+      {radius <= MAX_RADIUS_WITH_BUILDINGS && (
+        <Path d={formatRoads(1)} stroke={colors.street} strokeWidth={FOOTPATH_WIDTH} />
+      )}
       <Path d={rivers} stroke={colors.park} strokeWidth={RIVER_WIDTH + 0.4} />
       <Path d={rivers} stroke={colors.water} strokeWidth={RIVER_WIDTH} />
       <Path

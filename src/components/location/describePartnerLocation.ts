@@ -66,6 +66,9 @@ export function describePartnerLocation(
     case 'ended':
       return { title: name, message: 'The walk has ended.' };
     case 'notSharing':
-      return { title: name, message: 'A map appears here when they choose to share.' };
+      return {
+        title: name,
+        message: 'No location is being shared. A map appears here when they choose to share one.',
+      };
   }
 }

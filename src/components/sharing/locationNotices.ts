@@ -4,11 +4,13 @@ import type { NoticeContent } from './NoticeList';
 export const PERMISSION_NOTICES = {
   foreground: {
     icon: 'location-outline',
+    tone: 'partner',
     title: 'Your phone will ask for location',
     message: 'Alongside uses it during this walk, even when your phone is locked.',
   },
   always: {
     icon: 'location-outline',
+    tone: 'partner',
     title: 'Your phone will ask for location',
     message: 'Choose “Always” or “Allow all the time”, so that it works between walks.',
   },
@@ -26,6 +28,7 @@ export const PERMISSION_NOTICES = {
   },
   reducedAccuracy: {
     icon: 'locate-outline',
+    tone: 'warning',
     title: 'Precise location is off for Alongside',
     message: 'Until you allow it in your phone’s settings, only an area is shared.',
   },

@@ -4,6 +4,7 @@ import type { SharingStatus } from '../../domain/sharing';
 import { MapButton, type MapButtonProps } from '../location/MapButton';
 import { isLocationUpgradePending } from '../sharing/describeSharing';
 import { LEVEL_APPEARANCES, PENDING_UPGRADE_LABEL } from '../sharing/sharingLevels';
+import { useIsCompact } from '../ui';
 
 export interface SharingChipProps {
   status: SharingStatus;
@@ -44,7 +45,16 @@ function getButtonProps({
 }
 
 export function SharingChip(props: SharingChipProps): ReactElement {
-  return <MapButton {...getButtonProps(props)} haptic="selection" style={styles.chip} />;
+  const { icon, ...buttonProps } = getButtonProps(props);
+  const isCompact = useIsCompact();
+  return (
+    <MapButton
+      {...buttonProps}
+      icon={isCompact ? undefined : icon}
+      haptic="selection"
+      style={styles.chip}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,7 @@ function formatSymbol(symbol: MarkerSymbol, color: string): string {
   const largeDisc = formatDisc(15, color, '#FFF');
   switch (symbol) {
     case 'position':
-      return formatDisc(10, color, '#FFF');
+      return `<circle cx="20" cy="20" r="20" fill="${color}" opacity="0.2"/>${formatDisc(10, color, '#FFF')}`;
     case 'start':
       return formatDisc(6, '#FFF', color);
     case 'pause':
@@ -18,7 +18,7 @@ function formatSymbol(symbol: MarkerSymbol, color: string): string {
     case 'clock':
       return `${largeDisc}<path d="M19.5 13v8h6" fill="none" stroke="#FFF" stroke-width="2.5" stroke-linecap="round" stroke-linejoin="round"/>`;
     case 'flag':
-      return `${largeDisc}<path d="M15 27V13.5h11l-2.5 4 2.5 4H15" fill="#FFF" stroke="#FFF" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>`;
+      return `${largeDisc}<path d="M15.5 27.5V14h10.5l-2.5 3.5 2.5 3.5H15.5" fill="#FFF" stroke="#FFF" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>`;
   }
 }
 
