@@ -1,4 +1,5 @@
 import type { PurchaseBehavior } from '../../dev/fakes/fakeBilling';
+import { openAccountRow } from './account';
 import { DAY_MS } from './environment';
 import { expect } from './fixtures';
 import type { Phone } from './phone';
@@ -9,9 +10,8 @@ export const PREVIEW_MS = 7 * DAY_MS;
 export const STALLED_PURCHASE_TIMEOUT_MS = 40_000;
 
 /** Starts on Home. */
-export async function openPlus(phone: Phone) {
-  await phone.tapButton('Account');
-  await phone.tapButton(/^Alongside Plus/);
+export function openPlus(phone: Phone) {
+  return openAccountRow(phone, 'Alongside Plus');
 }
 
 export function setPurchaseBehavior(phone: Phone, behavior: PurchaseBehavior) {

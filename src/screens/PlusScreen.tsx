@@ -25,6 +25,7 @@ import { purchaseStatusDismissed } from '../store/billing/slice';
 import { loadOffers, purchasePlan, restorePurchase } from '../store/billing/thunks';
 import { selectCurrentTime } from '../store/clock/slice';
 import { selectEntitlement } from '../store/entitlement/selectors';
+import { fetchEntitlement } from '../store/entitlement/thunks';
 
 /** Above this text scale a pinned footer would leave no room for the content. */
 const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
@@ -50,6 +51,7 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElemen
 
   useEffect(() => {
     void dispatch(loadOffers());
+    void dispatch(fetchEntitlement());
     return () => void dispatch(purchaseStatusDismissed());
   }, [dispatch]);
 

@@ -4,7 +4,7 @@ import { spacing, type ToneName } from '../../theme';
 import { Card, IconCircle, Row, Text, useIsCompact, type IconName } from '../ui';
 
 const FEATURES: { icon: IconName; tone: ToneName; title: string }[] = [
-  { icon: 'navigate', tone: 'precise', title: 'Precise location sharing' },
+  { icon: 'navigate', tone: 'precise', title: 'Precise location' },
   { icon: 'infinite', tone: 'partner', title: 'Continuous sharing' },
   { icon: 'stats-chart', tone: 'self', title: 'Full walking insights' },
   { icon: 'map', tone: 'success', title: 'Private route history' },

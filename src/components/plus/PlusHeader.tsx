@@ -16,7 +16,7 @@ interface PlusHeaderProps {
 const NOTES = {
   own: null,
   partner: null,
-  preview: 'The preview simply ends. It never charges you.',
+  preview: 'The preview never charges you or renews.',
   none: 'Steps, streaks and approximate sharing stay free.',
 };
 
@@ -49,7 +49,12 @@ export function PlusHeader({
   return (
     <View style={styles.header}>
       {!isCondensed && (
-        <RingIllustration icon="sparkles" tone="plus" size={72} trackColor={colors.surface} />
+        <RingIllustration
+          icon="sparkles"
+          tone="plus"
+          size={note === null ? 104 : 68}
+          trackColor={colors.surface}
+        />
       )}
       <View>
         <Text role="heading" variant="title" align="center">
@@ -64,7 +69,7 @@ export function PlusHeader({
         style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.border }]}
       />
       {!isCondensed && note !== null && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
           {note}
         </Text>
       )}
@@ -75,4 +80,5 @@ export function PlusHeader({
 const styles = StyleSheet.create({
   header: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   badge: { borderWidth: 1 },
+  note: { marginBottom: spacing.xs },
 });

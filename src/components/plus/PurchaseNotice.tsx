@@ -1,8 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { PurchaseOutcome, PurchaseStatus } from '../../domain/purchaseStatus';
 import { Notice } from '../ui';
 
-const NOTICES: Record<PurchaseOutcome, ComponentProps<typeof Notice>> = {
+const NOTICES: Record<PurchaseOutcome, ComponentProps<typeof Notice> & { title: string }> = {
   pending: {
     tone: 'plus',
     icon: 'hourglass-outline',
@@ -58,5 +59,8 @@ export function isPurchaseOutcome(status: PurchaseStatus): status is PurchaseOut
 }
 
 export function PurchaseNotice({ outcome }: { outcome: PurchaseOutcome }): ReactElement {
-  return <Notice {...NOTICES[outcome]} />;
+  const notice = NOTICES[outcome];
+  // iOS has no live regions.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(notice.title), [notice]);
+  return <Notice {...notice} />;
 }

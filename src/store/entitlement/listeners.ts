@@ -1,8 +1,11 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { clockTicked, resourceChanged, signedIn, socketConnected } from '../events';
+import { selectActivePairingId } from '../pairing/selectors';
+import { pairingReceived } from '../pairing/slice';
 import { selectIsSignedIn } from '../session/selectors';
 import type { AppStartListening, RootState } from '../types';
 import { selectEntitlement } from './selectors';
+import { previewStarted } from './slice';
 import { fetchEntitlement } from './thunks';
 
 function shouldFetchEntitlement(
@@ -10,11 +13,15 @@ function shouldFetchEntitlement(
   state: RootState,
   previousState: RootState,
 ): boolean {
-  if (resourceChanged.match(action)) return ['entitlement', 'pairing'].includes(action.payload);
+  if (resourceChanged.match(action)) return action.payload === 'entitlement';
+  if (pairingReceived.match(action)) {
+    return selectActivePairingId(state) !== selectActivePairingId(previousState);
+  }
   // The entitlement expired, or the clock was set back. The server may know better in both cases.
-  if (clockTicked.match(action))
+  if (clockTicked.match(action)) {
     return selectEntitlement(state) !== selectEntitlement(previousState);
-  return isAnyOf(signedIn, socketConnected)(action);
+  }
+  return isAnyOf(previewStarted, signedIn, socketConnected)(action);
 }
 
 export function addEntitlementListeners(startListening: AppStartListening): void {

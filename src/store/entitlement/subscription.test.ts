@@ -5,7 +5,7 @@ import {
   OWN_SUBSCRIPTION,
   PARTNER_SUBSCRIPTION,
 } from '../../../test/mockEntitlements';
-import { signIn } from '../../../test/sessions';
+import { pairWithPartner, signIn } from '../../../test/sessions';
 import { pairingEnded, resourceChanged } from '../events';
 import { signOut } from '../session/thunks';
 import { selectEntitlement, selectHasPlus, selectPlusExpiresAt } from './selectors';
@@ -59,6 +59,15 @@ it('loses Plus when the server reports that the subscription ended', async () =>
   await advanceTime();
 
   expect(selectHasPlus(store.getState())).toBe(false);
+});
+
+it('inherits Plus when a pairing with a subscriber starts', async () => {
+  const store = await createEntitledStore({});
+  mockEntitlements(store.server, { partner: PARTNER_SUBSCRIPTION });
+
+  await pairWithPartner(store);
+
+  expect(selectEntitlement(store.getState())?.source).toBe('partner');
 });
 
 it('loses inherited Plus as soon as the pairing ends', async () => {
