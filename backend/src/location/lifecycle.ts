@@ -30,14 +30,3 @@ export async function resetConsents(
     await emitConsentChanged(client, userId);
   }
 }
-
-export function handlePairingStart(
-  context: AppContext,
-  client: ClientBase,
-  _pairingId: string,
-  userIds: string[],
-): Promise<void> {
-  return resetConsents(context, client, userIds);
-}
-
-export const handlePairingEnd = resetConsents;
