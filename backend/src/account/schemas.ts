@@ -18,7 +18,8 @@ const displayNameSchema = z
       VISIBLE_CHARACTER_PATTERN.test(name) &&
       [...graphemeSegmenter.segment(name)].length <= MAX_NAME_GRAPHEME_COUNT,
     `must have 1 to ${MAX_NAME_GRAPHEME_COUNT} characters`,
-  );
+  )
+  .meta({ example: 'Maya' });
 
 export const dailyGoalSchema = createIntegerSchema(500, 100_000);
 const weeklyGoalSchema = createIntegerSchema(3_500, 700_000);

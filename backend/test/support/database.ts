@@ -6,17 +6,17 @@ export function createTestDatabase() {
   return createTemporaryDatabase(inject('templateDatabaseName'));
 }
 
-/** Returns the names of the tables in which any row, cast to text, contains `text`. */
-export async function findTablesContaining(pool, text) {
-  const tableNames = [];
+/** Returns the rows of every table in the catalogue as text, by table name. */
+export async function dumpTables(pool) {
+  const contents = {};
   for (const tableName of await listTableNames(pool)) {
-    const { rowCount } = await pool.query(
-      `SELECT FROM ${tableName} AS record WHERE strpos(record::text, $1) > 0`,
-      [text],
-    );
-    if (rowCount > 0) {
-      tableNames.push(tableName);
-    }
+    const { rows } = await pool.query(`SELECT record::text FROM ${tableName} AS record ORDER BY 1`);
+    contents[tableName] = rows.map(({ record }) => record).join('\n');
   }
-  return tableNames;
+  return contents;
+}
+
+export async function findTablesContaining(pool, text) {
+  const contents = await dumpTables(pool);
+  return Object.keys(contents).filter((tableName) => contents[tableName].includes(text));
 }
