@@ -17,6 +17,8 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['src', 'dev', 'test'],
   testMatch: ['**/*.test.ts?(x)'],
+  // On a cold cache, the first render also transforms React Native's lazily loaded modules.
+  testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/mockNativeModules.ts'],
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
 };

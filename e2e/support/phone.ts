@@ -20,6 +20,12 @@ export async function openPhone(
   const context = await browser.newContext({
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
   });
+  await context.addInitScript(() => {
+    // Lets setColorScheme reach the MediaQueryList that the app listens to.
+    const createQuery = window.matchMedia.bind(window);
+    const queries: Record<string, MediaQueryList> = {};
+    window.matchMedia = (query) => (queries[query] ??= createQuery(query));
+  });
   const page = await context.newPage();
 
   const errors: string[] = [];
@@ -51,6 +57,14 @@ export async function openPhone(
     addSteps: (steps: number) => page.evaluate((count) => devPhone.controls.addSteps(count), steps),
     setOnline: (isOnline: boolean) =>
       page.evaluate((value) => devPhone.services.network.setConnected(value), isOnline),
+    async setColorScheme(colorScheme: 'light' | 'dark') {
+      await page.emulateMedia({ colorScheme });
+      // Chromium omits the change event if a render reads `matches` before the next frame.
+      await page.evaluate(() => {
+        const query = window.matchMedia('(prefers-color-scheme: dark)');
+        query.dispatchEvent(new MediaQueryListEvent('change', { matches: query.matches }));
+      });
+    },
     listNotifications: () => page.evaluate(() => devPhone.services.notifications.listDelivered()),
   };
 }

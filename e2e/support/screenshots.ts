@@ -11,7 +11,7 @@ const LAYOUT_DELAY_MS = 250;
 
 /** Writes screenshots/light/<name>.png and screenshots/dark/<name>.png. */
 export async function captureScreenshots(
-  { page }: Phone,
+  { page, setColorScheme }: Phone,
   name: string,
   displayName: keyof typeof DISPLAYS = 'regular',
 ) {
@@ -21,7 +21,7 @@ export async function captureScreenshots(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(viewport);
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(colorScheme);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `screenshots/${colorScheme}/${fileName}.png` });
   }
