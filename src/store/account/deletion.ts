@@ -1,8 +1,7 @@
 import { ApiError, NO_RESPONSE, UNEXPECTED_RESPONSE } from '../../api/ApiError';
 import { callWithStoredToken } from '../connection/callApi';
 import { localDataErased, toastRequested } from '../events';
-import { selectSendableDowngrades } from '../outbox/selectors';
-import { flushOutbox } from '../outbox/thunks';
+import { requireDeliveredDowngrades } from '../outbox/thunks';
 import { removeRoutesOfAllOwners } from '../routes/routeStorage';
 import { deleteAllRoutes } from '../routes/thunks';
 import {
@@ -62,15 +61,10 @@ export function deleteAccount(): AppThunk<Promise<void>> {
 /** Erasing discards the outbox and the token, so sharing has to end on the server first. */
 function endServerSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    await dispatch(flushOutbox());
-    const downgradeCount = selectSendableDowngrades(getState()).length;
-    if (downgradeCount > 0) {
-      throw new ApiError({
-        code: NO_RESPONSE,
-        message: `${downgradeCount} downgrades are undelivered`,
-      });
-    }
     if (selectIsSignedIn(getState()) || selectIsSignOutPending(getState())) {
+      await dispatch(requireDeliveredDowngrades());
+    }
+    if (selectIsSignedIn(getState())) {
       await dispatch(callWithStoredToken({ route: 'DELETE /auth/session' }));
     }
   };

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { ignoreApiError } from '../../api/ApiError';
 import type { ApiSchemas } from '../../api/types';
 import { DAILY_ENCOURAGEMENT_LIMIT, type EncouragementKind } from '../../domain/encouragements';
-import { deviceTimeZone } from '../../domain/timeZone';
+import { deviceTimeZone, getUtcOffsetMinutes } from '../../domain/timeZone';
 import { callApi } from '../connection/callApi';
 import { createSerialThunk } from '../createSerialThunk';
 import { toastRequested } from '../events';
@@ -21,10 +21,6 @@ import {
 const READ_RECEIPT_KIND = 'encouragementReadReceipt';
 const MAX_PAGE_SIZE = 100;
 const LIMIT_MESSAGE = `That’s ${DAILY_ENCOURAGEMENT_LIMIT} kind words today. You can send more tomorrow.`;
-
-function getUtcOffsetMinutes(time: number): number {
-  return -new Date(time).getTimezoneOffset();
-}
 
 /** Resolves to undefined if the request fails or the pairing ends before the response arrives. */
 function fetchPage(query: {
