@@ -11,6 +11,7 @@ import { linking } from './linking';
 import { openNotificationScreen } from './openNotificationScreen';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './types';
+import { useDeferredInvite } from './useDeferredInvite';
 
 export function AppNavigation(): ReactElement {
   const { notifications } = useServices();
@@ -23,6 +24,7 @@ export function AppNavigation(): ReactElement {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, isDark]);
 
+  useDeferredInvite(navigationRef);
   useEffect(() => {
     if (isReady) return notifications.onTap((kind) => openNotificationScreen(navigationRef, kind));
   }, [isReady, navigationRef, notifications]);
