@@ -19,6 +19,8 @@ export interface FakeNotifications extends Notifications {
   listDelivered(): ScheduledNotification[];
   listPending(): ScheduledNotification[];
   tapNotification(kind: NotificationKind): void;
+  /** Makes the next launch start from a tap on a notification of `kind`. */
+  setLaunchTap(kind: NotificationKind | null): void;
 }
 
 export function createFakeNotifications(clock: Clock, deviceState: DeviceState): FakeNotifications {
@@ -27,6 +29,8 @@ export function createFakeNotifications(clock: Clock, deviceState: DeviceState):
     deviceState.getValue('notificationPermission', 'undetermined');
   const setPermission = (permission: NotificationPermission): void =>
     deviceState.setValue('notificationPermission', permission);
+  const setLaunchTap = (kind: NotificationKind | null): void =>
+    deviceState.setValue('launchTap', kind);
   const listAll = (): ScheduledNotification[] => deviceState.getValue('notifications', []);
   const listOtherKinds = (kind: NotificationKind): ScheduledNotification[] =>
     listAll().filter((notification) => notification.kind !== kind);
@@ -46,7 +50,13 @@ export function createFakeNotifications(clock: Clock, deviceState: DeviceState):
       ]);
     },
     cancelNotification: async (kind) => deviceState.setValue('notifications', listOtherKinds(kind)),
-    onTap: taps.addListener,
+    onTap(listener) {
+      const launchKind = deviceState.getValue<NotificationKind | null>('launchTap', null);
+      setLaunchTap(null);
+      if (launchKind) listener(launchKind);
+      return taps.addListener(listener);
+    },
+    setLaunchTap,
     setPermission,
     listDelivered: () => listAll().filter(({ deliveryTime }) => deliveryTime <= clock.getTime()),
     listPending: () => listAll().filter(({ deliveryTime }) => deliveryTime > clock.getTime()),
