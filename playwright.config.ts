@@ -2,6 +2,19 @@ import { defineConfig } from '@playwright/test';
 import { sync as findExecutable } from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The first four cost a second of CPU per browser context. The rest contact the network. */
+const DISABLED_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'AutofillServerCommunication',
+  'DialMediaRouteProvider',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'Translate',
+];
 
 function findChromium(): string {
   const path = CHROMIUM_COMMANDS.map((name) => findExecutable(name, { nothrow: true })).find(
@@ -24,7 +37,10 @@ export default defineConfig({
     locale: 'en-AU',
     timezoneId: 'Europe/London',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
+    },
     screenshot: 'only-on-failure',
   },
   projects: [
