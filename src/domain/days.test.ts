@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { areDaysContiguous, createDays } from '../../test/createDays';
 import { createTimeZone, LOS_ANGELES, TOKYO, UTC } from '../../test/timeZones';

@@ -216,6 +216,18 @@ it('makes at most 12 attempts in 10 minutes while the server is down', async () 
   expect(listSentNames().length).toBeLessThanOrEqual(12);
 });
 
+it('restarts the backoff when the network returns', async () => {
+  await setConnected(false);
+  await enqueueItem('a');
+  await advanceTime(10 * 60_000);
+  setResponse('a', 'timeout');
+
+  await setConnected(true);
+  await advanceTime(1_000);
+
+  expect(listSentNames()).toEqual(['a', 'a']);
+});
+
 it('sends an item queued before a restart when the app opens', async () => {
   setResponse('a', 'networkError');
   await enqueueItem('a');

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiRequest } from '../../api/types';
+import { networkChanged } from '../connection/slice';
 import { localDataErased, pairingEnded, signedIn } from '../events';
 import type { SlicePersistence } from '../persistence';
 import { signOutCompleted } from '../session/slice';
@@ -34,7 +35,7 @@ export interface OutboxState {
   items: OutboxItem[];
   /** Whether a backoff delay is running. */
   isBackingOff: boolean;
-  /** Failed attempts since the outbox was last empty. */
+  /** Failed attempts since the last delivery or network change. */
   failureCount: number;
 }
 
@@ -65,6 +66,7 @@ const slice = createSlice({
     },
     requestDelivered(state, { payload }: PayloadAction<{ item: OutboxItem; response: unknown }>) {
       removeItems(state, (item) => item.id === payload.item.id);
+      state.failureCount = 0;
     },
     requestRejected(state, { payload }: PayloadAction<Rejection>) {
       removeItems(state, (item) => item.id === payload.item.id);
@@ -84,15 +86,15 @@ const slice = createSlice({
     backoffEnded(state) {
       state.isBackingOff = false;
     },
-    outboxDrained(state) {
-      state.failureCount = 0;
-    },
   },
   extraReducers: (builder) => {
     builder
       .addCase(signedIn, (state, action) => {
         removeItems(state, (item) => item.kind === SIGN_OUT_KIND);
         for (const item of state.items) item.accountId ??= action.payload.accountId;
+      })
+      .addCase(networkChanged, (state) => {
+        state.failureCount = 0;
       })
       .addCase(signOutCompleted, (state) => {
         removeItems(state, (item) => item.kind === SIGN_OUT_KIND);
@@ -111,7 +113,6 @@ export const {
   requestDiscarded,
   requestFailed,
   backoffEnded,
-  outboxDrained,
 } = slice.actions;
 export const outboxReducer = slice.reducer;
 export const outboxPersistence: SlicePersistence<OutboxState> = {

@@ -6,10 +6,13 @@ import { createSerialThunk } from '../createSerialThunk';
 import { toastRequested } from '../events';
 import { selectAccountId } from '../session/selectors';
 import type { AppThunk } from '../types';
-import { selectSendableDowngrades, selectSendableNormalItems } from './selectors';
+import {
+  selectPendingDowngrades,
+  selectSendableDowngrades,
+  selectSendableNormalItems,
+} from './selectors';
 import {
   backoffEnded,
-  outboxDrained,
   requestDelivered,
   requestEnqueued,
   requestFailed,
@@ -84,7 +87,6 @@ const drainOutbox = createSerialThunk(async (dispatch, getState) => {
     if (error.status !== 500) return;
     failedItems.push(item);
   }
-  if (failedItems.length === 0) dispatch(outboxDrained());
 });
 
 /** Ends any backoff and sends the pending items, downgrades first. Failed items remain queued. */
