@@ -2,18 +2,24 @@ import { defineConfig } from '@playwright/test';
 import { sync as findExecutable } from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-/** The first four cost a second of CPU per browser context. The rest contact the network. */
+/** Replaces Playwright's own --disable-features list. */
 const DISABLED_FEATURES = [
+  // The browser's own web UI costs a second of CPU per context.
   'InitialWebUI',
   'PreloadTopChromeWebUI',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // Background network requests.
+  'AimEnabled',
   'AutofillServerCommunication',
-  'DialMediaRouteProvider',
   'MediaRouter',
   'NetworkTimeServiceQuerying',
   'OptimizationHints',
-  'Translate',
+  'PreconnectToSearch',
+  // Playwright requires these to be off.
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
 ];
 
 function findChromium(): string {
