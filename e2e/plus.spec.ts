@@ -97,7 +97,7 @@ for (const [description, behavior, expectedMessage] of [
   });
 }
 
-test('Plus expiring mid-stride lowers Precise for good and tells the walker', async ({
+test('Plus expiring mid-stride lowers Precise permanently and tells the walker', async ({
   environment,
 }) => {
   const { maya, jonah } = await environment.createCouple();

@@ -90,7 +90,7 @@ function createDataVerifier(
   );
 }
 
-/** The library's verifier accepts one environment, and signed data names its own only inside. */
+/** A `SignedDataVerifier` accepts one environment, which is unknown until the data is decoded. */
 async function verifyInAnyEnvironment<Result>(
   verifyData: (environment: SignedEnvironment) => Promise<Result>,
 ): Promise<Result> {

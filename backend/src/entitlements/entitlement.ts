@@ -7,7 +7,7 @@ export const PREVIEW_DURATION_MS = 7 * millisecondsInDay;
 
 /**
  * How long a renewable subscription counts past its expiry while the store has not said that it
- * ended. Expiry lowers consent for good, so a late renewal or a store outage must not trigger it.
+ * ended. Expiry lowers consent permanently, so a late renewal or an outage must not trigger it.
  */
 const RENEWAL_TOLERANCE_MS = millisecondsInDay;
 

@@ -75,13 +75,16 @@ export async function findSubscriptionOwnerId(
   return owner?.userId ?? null;
 }
 
-const selectUserId = defineQuery<{ id: string }>(
+const selectAccountTokenUser = defineQuery<{ id: string }>(
   'selectAccountTokenUser',
   'SELECT id FROM users WHERE id = $1',
 );
 
-export async function findUserId(database: Database, uuid: string): Promise<string | null> {
-  const [user] = await selectUserId(database, [uuid]);
+export async function findUserIdByAccountToken(
+  database: Database,
+  accountToken: string,
+): Promise<string | null> {
+  const [user] = await selectAccountTokenUser(database, [accountToken]);
   return user?.id ?? null;
 }
 

@@ -10,7 +10,7 @@ import {
   claimDueSubscriptions,
   deactivateSubscription,
   findSubscriptionOwnerId,
-  findUserId,
+  findUserIdByAccountToken,
   saveSubscription,
   type SubscriptionKey,
 } from './queries.js';
@@ -54,7 +54,9 @@ async function refreshSubscription(
 
   const { plan, status, expiresAt, accountToken, replacedPurchaseId } = subscription;
   const accountId = idSchema.safeParse(accountToken);
-  const buyerId = accountId.success ? await findUserId(context.pool, accountId.data) : null;
+  const buyerId = accountId.success
+    ? await findUserIdByAccountToken(context.pool, accountId.data)
+    : null;
   const previousOwnerId = await findSubscriptionOwnerId(context.pool, key);
   const userId = buyerId ?? previousOwnerId ?? claimantId;
   if (userId) {

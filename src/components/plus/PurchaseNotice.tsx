@@ -28,7 +28,7 @@ const NOTICES: Record<PurchaseOutcome, ComponentProps<typeof Notice> & { title: 
   },
   nothingToRestore: {
     title: 'No subscription to restore',
-    message: 'This store account has no active Alongside Plus subscription.',
+    message: 'This store account has none active. If a payment failed, fix it in the store first.',
   },
   serverUnreachable: {
     tone: 'warning',

@@ -18,7 +18,8 @@ function describeRenewal({ status, periodEndsAt }: OwnEntitlement): string {
     case 'cancelled':
       return `Ends on ${date} and won’t renew`;
     case 'gracePeriod':
-      return `The last payment failed. Update your payment method by ${date} to keep Plus.`;
+      // Google Play extends the expiry throughout a grace period, so `date` is not its end.
+      return 'The last payment failed. Update your payment method to keep Plus.';
   }
 }
 

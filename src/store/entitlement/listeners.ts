@@ -17,7 +17,7 @@ function shouldFetchEntitlement(
   if (pairingReceived.match(action)) {
     return selectActivePairingId(state) !== selectActivePairingId(previousState);
   }
-  // The entitlement expired, or the clock was set back. The server may know better in both cases.
+  // An expiry or a clock change on the phone is checked against the server's remaining time.
   if (clockTicked.match(action)) {
     return selectEntitlement(state) !== selectEntitlement(previousState);
   }
