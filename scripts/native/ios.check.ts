@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { PBXCopyFilesBuildPhase, XcodeProject, type AbstractTarget } from '@bacons/xcode';
+import { PBXCopyFilesBuildPhase, XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
 import { APP_ID, prebuildProject, SHARED_NATIVE_PACKAGES } from './prebuildProject';
 
@@ -13,7 +13,7 @@ function readPlist(relativePath: string): Record<string, unknown> {
   return { ...plist.parse(project.readFile(relativePath)) };
 }
 
-function getBuildSetting(target: AbstractTarget, name: string): string {
+function getBuildSetting(target: (typeof targets)[number], name: string): string {
   const buildSettings: Record<string, unknown> = {
     ...target.getDefaultConfiguration().props.buildSettings,
   };

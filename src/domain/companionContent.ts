@@ -52,7 +52,7 @@ export interface WatchContent {
   sharing: WatchSharing;
 }
 
-/** Returns "5,460" or "12k". Hermes lacks compact notation on iOS. */
+/** Returns "5,460" or "12k", which fit inside a circular complication. */
 function formatCompactSteps(steps: number): string {
   return steps < 10_000 ? formatNumber(steps) : `${formatNumber(Math.floor(steps / 1000))}k`;
 }

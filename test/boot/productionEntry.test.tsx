@@ -1,16 +1,22 @@
 import { captureException } from '@sentry/react-native';
 import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, Platform } from 'react-native';
+import { AppRegistry, Linking, Platform, View } from 'react-native';
+import { widgetResources } from '../../src/widgets/widgetResources';
 import { installNativeModules } from './installNativeModules';
 
-jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('@sentry/react-native', () => ({
+  ...jest.requireActual('@sentry/react-native'),
+  captureException: jest.fn(),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-/** React Native loads its components lazily, so the first render includes their compilation. */
-const FIRST_RENDER_TIMEOUT_MS = 120_000;
+// react-native-toast-notifications renders this deprecated native view, whose getter logs a warning.
+jest.spyOn(jest.requireActual('react-native'), 'SafeAreaView', 'get').mockReturnValue(View);
+
+const WELCOME_TEXT = 'Walk together, even when apart.';
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
@@ -18,6 +24,12 @@ const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 jest.useFakeTimers();
 installNativeModules();
 jest.requireActual('../../index');
+
+function renderApp(initialUrl: string | null = null) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl);
+  const Root = registerComponent.mock.lastCall[1]();
+  render(<Root />);
+}
 
 describe(`the production entry on ${Platform.OS}`, () => {
   it.each(['background-sync', 'alongside-location'])(
@@ -33,16 +45,22 @@ describe(`the production entry on ${Platform.OS}`, () => {
     expect(taskNames.includes('RNWidgetBackgroundTask')).toBe(Platform.OS === 'android');
   });
 
-  it(
-    'reaches Welcome without an error on a fresh installation',
-    async () => {
-      const Root = registerComponent.mock.lastCall[1]();
+  it('reaches Welcome without an error on a fresh installation', async () => {
+    renderApp();
 
-      render(<Root />);
+    expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
+    expect(captureException).not.toHaveBeenCalled();
+  });
 
-      expect(await screen.findByText('Walk together, even when apart.')).toBeOnTheScreen();
-      expect(captureException).not.toHaveBeenCalled();
-    },
-    FIRST_RENDER_TIMEOUT_MS,
-  );
+  it('opens Welcome for a widget tap before onboarding', async () => {
+    renderApp(widgetResources.homeUrl);
+
+    expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
+  });
+
+  it('opens Privacy for Health Connect’s rationale link before onboarding', async () => {
+    renderApp('alongside://privacy');
+
+    expect(await screen.findByText('What we keep')).toBeOnTheScreen();
+  });
 });
