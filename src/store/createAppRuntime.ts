@@ -2,7 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import type { Services } from '../services/Services';
 import { addListeners } from './addListeners';
-import { updateCurrentTime } from './clock/thunks';
+import { updateCurrentTimeIfDue } from './clock/thunks';
 import { toastRequested } from './events';
 import { restoreStore } from './lifecycle';
 import { handleLocationFixes } from './location/tasks';
@@ -58,7 +58,7 @@ export function createAppRuntime(services: Services): AppRuntime {
 
   async function runTask(thunk: AppThunk<unknown>): Promise<void> {
     await restoration;
-    store.dispatch(updateCurrentTime());
+    store.dispatch(updateCurrentTimeIfDue());
     try {
       await store.dispatch(thunk);
     } finally {

@@ -1,8 +1,6 @@
 import { appBackgrounded, appForegrounded } from '../events';
 import type { AppStartListening } from '../types';
-import { updateCurrentTime } from './thunks';
-
-const TICK_INTERVAL_MS = 10_000;
+import { TICK_INTERVAL_MS, updateCurrentTime } from './thunks';
 
 export function addClockListeners(startListening: AppStartListening): void {
   startListening({
