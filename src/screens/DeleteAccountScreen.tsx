@@ -63,7 +63,12 @@ export function DeleteAccountScreen({
           }}
         />
       )}
-      <ListSection title="This removes, for good">
+      <ListSection
+        title="This removes, for good"
+        footnote={
+          isSubscriber ? undefined : 'It doesn’t cancel a subscription. Only the store can do that.'
+        }
+      >
         <ListRow
           icon="footsteps"
           tone="self"

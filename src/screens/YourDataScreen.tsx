@@ -1,5 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet, ListRow, ListSection, Notice, Screen, showToast } from '../components/ui';
+import {
+  ConfirmSheet,
+  ListRow,
+  ListSection,
+  Notice,
+  Screen,
+  ScreenIntro,
+  showToast,
+} from '../components/ui';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useRequest } from '../hooks/useRequest';
 import type { RootScreenProps } from '../navigation/types';
@@ -34,6 +42,9 @@ export function YourDataScreen({ navigation }: RootScreenProps<'YourData'>): Rea
 
   return (
     <Screen title="Your data" onBack={navigation.goBack}>
+      <ScreenIntro icon="download" title="Yours to keep">
+        Exporting and deleting are always free, with or without an account.
+      </ScreenIntro>
       {exportRequest.errorMessage && (
         <Notice
           tone="danger"
@@ -45,21 +56,18 @@ export function YourDataScreen({ navigation }: RootScreenProps<'YourData'>): Rea
           icon="footsteps"
           tone="self"
           title="Export steps"
-          description="Every day, as a CSV file for spreadsheets"
+          description="Every day, as a CSV spreadsheet"
           onPress={() => void exportRequest.sendRequest(exportSteps())}
         />
         <ListRow
           icon="map"
           tone="self"
           title="Export routes"
-          description="Every walk, as a GPX file for map apps"
+          description="Every walk, as a GPX map file"
           onPress={() => void exportRequest.sendRequest(exportAllRoutes())}
         />
       </ListSection>
-      <ListSection
-        title="Remove from this phone"
-        footnote="Exporting and deleting your data is always free, with or without an account."
-      >
+      <ListSection title="Remove from this phone">
         <ListRow
           icon="trash"
           tone="danger"
