@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import vectors from '../../test-vectors/grid.json';
 import { ORIGIN } from '../../test/createFixes';
 import { calculateDistanceM, offsetCoordinates } from './coordinates';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFix, createTrack, ORIGIN } from '../../test/createFixes';
 import { calculateDistanceM, offsetCoordinates } from './coordinates';
 import { splitSegments } from './route';

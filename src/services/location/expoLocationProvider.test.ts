@@ -88,6 +88,16 @@ describe('the location task', () => {
     ]);
   });
 
+  it('shifts Android fixes to a device clock that is an hour fast', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Date, 'now').mockReturnValue(3_602_000);
+    const locations = [0, 2000].map((timestamp) => ({ coords: {}, timestamp }));
+
+    const fixes = await runLocationTask({ data: { locations }, error: null });
+
+    expect(fixes.map(({ time }) => time)).toEqual([3_600_000, 3_602_000]);
+  });
+
   it('delivers an empty batch for an iOS location error', async () => {
     const error = { code: 0, message: 'Error Domain=kCLErrorDomain Code=0' };
 

@@ -6,6 +6,8 @@ import type { LocationProvider } from './LocationProvider';
 
 export const LOCATION_TASK_NAME = 'alongside-location';
 
+const MAX_DELIVERY_DELAY_MS = 60_000;
+
 const COMMON_OPTIONS = {
   // A distance filter or an automatic pause would silence a walker who stands still.
   distanceInterval: 0,
@@ -48,6 +50,15 @@ function convertToFix({ coords, timestamp }: Location.LocationObject): LocationF
   };
 }
 
+/** Android can stamp fixes with satellite time, which differs from a device clock that is wrong. */
+function alignToDeviceClock(fixes: LocationFix[]): LocationFix[] {
+  const newestFix = fixes.at(-1);
+  if (Platform.OS !== 'android' || !newestFix) return fixes;
+  const offsetMs = Date.now() - newestFix.time;
+  if (Math.abs(offsetMs) <= MAX_DELIVERY_DELAY_MS) return fixes;
+  return fixes.map((fix) => ({ ...fix, time: fix.time + offsetMs }));
+}
+
 async function getPermission(): Promise<LocationPermission> {
   const foreground = await Location.getForegroundPermissionsAsync();
   if (!foreground.granted) {
@@ -80,7 +91,7 @@ export const expoLocationProvider: LocationProvider = {
   setFixHandler(handler) {
     // iOS runs the task with an error and no data when it cannot determine the position.
     defineTask<{ locations?: Location.LocationObject[] } | null>(LOCATION_TASK_NAME, ({ data }) =>
-      handler((data?.locations ?? []).map(convertToFix)),
+      handler(alignToDeviceClock((data?.locations ?? []).map(convertToFix))),
     );
   },
 

@@ -68,6 +68,16 @@ describe('a downgrade while offline', () => {
   });
 });
 
+it('ends location sharing on the server if it refuses to end the pairing', async () => {
+  const { app, backend } = await createSharingWalker();
+  app.server.setResponse('DELETE /pairings/:id', { status: 403, body: { code: 'forbidden' } });
+
+  await app.dispatch(endPairing());
+  await advanceTime();
+
+  expect(backend.getVisibleLevel()).toBe('off');
+});
+
 describe('Revoke', () => {
   it('clears both consents and the live route, and keeps the stride running', async () => {
     const { app, backend } = await createSharingWalker('precise');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { advanceTime } from '../../../test/createTestStore';
 import { createWalker, getSharingStatus } from '../../../test/createWalker';
 import { findExceededLimits, isLevelHigher } from '../../domain/sharing';

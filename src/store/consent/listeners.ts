@@ -15,7 +15,7 @@ import { lowerConsent } from './downgrades';
 import { addReminderListeners } from './reminders';
 import { selectArrival, selectConsent } from './selectors';
 import { fetchConsent } from './serverConsent';
-import { noticeRaised, STEPS_DOWNGRADE_KIND } from './slice';
+import { LOCATION_DOWNGRADE_KIND, noticeRaised } from './slice';
 
 const isReconnectEvent = isAnyOf(appForegrounded, signedIn, socketConnected);
 
@@ -27,7 +27,8 @@ export function addConsentListeners(startListening: AppStartListening): void {
       isReconnectEvent(action) ||
       (resourceChanged.match(action) && action.payload === 'consent') ||
       (requestDelivered.match(action) && action.payload.item.priority === 'downgrade') ||
-      (requestRejected.match(action) && action.payload.item.kind === STEPS_DOWNGRADE_KIND) ||
+      // After a refused location downgrade, a timer reloads, so that a repeated refusal cannot loop.
+      (requestRejected.match(action) && action.payload.item.kind !== LOCATION_DOWNGRADE_KIND) ||
       // A continuous point replaces the held arrival.
       (publishAttempted.match(action) && selectArrival(state) !== null),
     effect: (_action, { dispatch }) => dispatch(fetchConsent()),

@@ -6,6 +6,7 @@ import {
   listDeliveredKinds,
   MINUTE_MS,
 } from '../../../test/createWalker';
+import { finishStride } from '../stride/thunks';
 import { revokeLocation, setContinuousLevel } from './thunks';
 
 function findPendingNotification(app, kind) {
@@ -19,6 +20,17 @@ describe('the notice that sharing is failing', () => {
     const { app } = await createSharingWalker();
 
     await advanceTime(6 * MINUTE_MS);
+
+    expect(listDeliveredKinds(app)).not.toContain('sharingFailed');
+  });
+
+  it('does not appear while an arrival delays the next continuous point', async () => {
+    const { app } = await createSharingWalker();
+    await app.dispatch(setContinuousLevel('approximate'));
+    await advanceTime(20_000);
+
+    await app.dispatch(finishStride('arrived'));
+    await advanceTime(5 * MINUTE_MS - 10_000);
 
     expect(listDeliveredKinds(app)).not.toContain('sharingFailed');
   });

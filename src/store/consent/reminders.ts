@@ -15,6 +15,11 @@ function selectIsContinuous(state: RootState): boolean {
   return selectConsent(state).continuousLevel !== 'off';
 }
 
+function hasSharingModeEnded(state: RootState, previousState: RootState): boolean {
+  const previousGrant = selectGrant(previousState);
+  return previousGrant !== null && previousGrant.mode !== selectGrant(state)?.mode;
+}
+
 export function addReminderListeners(startListening: AppStartListening): void {
   startListening({
     predicate: (action, state) => upgradeConfirmed.match(action) && selectGrant(state) !== null,
@@ -26,7 +31,7 @@ export function addReminderListeners(startListening: AppStartListening): void {
     predicate: (action, state, previousState) =>
       upgradeConfirmed.match(action) ||
       (publishAttempted.match(action) && action.payload.outcome === 'published') ||
-      (selectGrant(previousState) !== null && selectGrant(state) === null),
+      hasSharingModeEnded(state, previousState),
     effect: (_action, { getState, extra: { notifications } }) => {
       const grant = selectGrant(getState());
       if (!grant) return notifications.cancelNotification('sharingFailed');

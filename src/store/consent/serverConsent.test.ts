@@ -7,11 +7,12 @@ import {
   MINUTE_MS,
   skipTime,
 } from '../../../test/createWalker';
+import { delayResponse } from '../../../test/sessions';
 import { PREVIEW_DURATION_MS } from '../../domain/entitlement';
 import { resourceChanged } from '../events';
 import { selectActiveStride } from '../stride/selectors';
 import { selectConsent, selectConsentNotice } from './selectors';
-import { setContinuousLevel } from './thunks';
+import { setContinuousLevel, setShareSteps } from './thunks';
 
 async function notifyConsentChange(app) {
   app.dispatch(resourceChanged('consent'));
@@ -36,6 +37,17 @@ describe('consent from the server', () => {
     await notifyConsentChange(app);
 
     expect(backend.consent.stride).toBeNull();
+  });
+
+  it('is discarded if a downgrade overtook the request', async () => {
+    const { app, backend } = await createWalker();
+    delayResponse(app, 'GET /consent', { body: { ...backend.consent } });
+    await notifyConsentChange(app);
+
+    await app.dispatch(setShareSteps(false));
+    await advanceTime(6000);
+
+    expect(selectConsent(app.getState()).shareSteps).toBe(false);
   });
 
   it('restores hidden steps on a new phone', async () => {

@@ -6,13 +6,13 @@ import { limitConsent, requiresPlus, type Consent, type ConsentResult } from '..
 import { callApi } from '../connection/callApi';
 import { selectHasPlus } from '../entitlement/selectors';
 import { requestLocationPermission } from '../location/thunks';
-import { flushOutbox } from '../outbox/thunks';
+import { requireDeliveredDowngrades } from '../outbox/thunks';
 import { selectActivePairingId } from '../pairing/selectors';
 import { selectIsSignedIn } from '../session/selectors';
 import { selectActiveStrideId, selectIsStridePaused } from '../stride/selectors';
 import type { AppThunk, RootState } from '../types';
 import { cancelUpgrade } from './downgrades';
-import { selectConsent, selectIsConsentSettled } from './selectors';
+import { selectConsent } from './selectors';
 import { convertToConsent, loadConsent } from './serverConsent';
 import { upgradeConfirmed, upgradeSent, upgradeStarted, type Upgrade } from './slice';
 
@@ -79,7 +79,7 @@ function runUpgrade(upgrade: Upgrade): AppThunk<Promise<ConsentResult>> {
     const permissionResult = await dispatch(requestRequiredPermission(upgrade.changes));
     if (permissionResult) return permissionResult;
 
-    if (!selectIsConsentSettled(getState())) await dispatch(flushOutbox());
+    await dispatch(requireDeliveredDowngrades());
     // The server also changes the version by itself, for example when a pairing starts.
     await dispatch(loadConsent());
     if (!isUpgradePending(getState(), upgrade.id)) return 'superseded';

@@ -9,6 +9,7 @@ import {
   MINUTE_MS,
   moveWalker,
 } from '../../../test/createWalker';
+import { openApp } from '../../../test/sessions';
 import { offsetCoordinates } from '../../domain/coordinates';
 import { snapToGrid } from '../../domain/grid';
 import { setContinuousLevel, setLiveRoute, setStrideLevel } from '../consent/thunks';
@@ -249,6 +250,16 @@ describe('failures', () => {
     await advanceTime(11 * MINUTE_MS);
 
     expect(backend.getStoredFix().ageMs).toBeLessThanOrEqual(30_000);
+  });
+
+  it('restarts updates in the foreground if none arrives', async () => {
+    const { app } = await createSharingWalker();
+    await openApp(app);
+
+    await app.services.location.stopUpdates();
+    await advanceTime(20_000);
+
+    expect(app.services.location.getTrackingMode()).toBe('stride');
   });
 
   it('queues no point while offline', async () => {

@@ -1,4 +1,8 @@
-import type { LocationPermission, PermissionScope } from '../../domain/location';
+import {
+  isLocationGranted,
+  type LocationPermission,
+  type PermissionScope,
+} from '../../domain/location';
 import { createSerialThunk } from '../createSerialThunk';
 import type { AppThunk } from '../types';
 import { selectTrackingMode } from './selectors';
@@ -15,7 +19,9 @@ export function requestLocationPermission(
   scope: PermissionScope,
 ): AppThunk<Promise<LocationPermission>> {
   return async (dispatch, _getState, { location }) => {
-    const permission = await location.requestPermission(scope);
+    let permission = await location.getPermission();
+    // Android would ask a user who chose approximate location for precise location again.
+    if (!isLocationGranted(permission, scope)) permission = await location.requestPermission(scope);
     dispatch(permissionRead(permission));
     return permission;
   };

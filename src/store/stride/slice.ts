@@ -143,7 +143,8 @@ const slice = createSlice({
         record.result.routeStatus = payload.routeStatus;
     },
     strideRestored(state, { payload }: PayloadAction<StrideState['restorePrompt']>) {
-      state.restorePrompt = payload;
+      // A launch in the background may have paused the stride without the walker seeing it.
+      if (state.restorePrompt !== 'restoredPaused') state.restorePrompt = payload;
     },
     stridePromptDismissed(state, { payload: time }: PayloadAction<number>) {
       state.restorePrompt = null;

@@ -145,6 +145,33 @@ describe('a stride with location', () => {
 });
 
 describe('restore', () => {
+  it('keeps the notice of an automatic pause across a second launch', async () => {
+    const app = await (await startTestStride()).restartApp(30 * MINUTE_MS);
+
+    const restartedApp = await app.restartApp();
+
+    expect(selectStridePrompt(restartedApp.getState())).toBe('restoredPaused');
+  });
+
+  it('ends sharing if the stored consent is older than the stored finish', async () => {
+    const { app, backend } = await createSharingWalker();
+    const { storage } = app.services;
+    const storeItem = storage.setItem;
+    await advanceTime(1000);
+    storage.setItem = async (key, value) =>
+      key === 'persist:stride' ? storeItem(key, value) : undefined;
+    backend.setFault('offline');
+    await app.dispatch(finishStride('ended'));
+    await advanceTime();
+    backend.setFault(null);
+
+    const restartedApp = await app.restartApp();
+    await advanceTime();
+
+    expect(getSharingStatus(restartedApp).level).toBe('off');
+    expect(backend.getVisibleLevel()).toBe('off');
+  });
+
   it('continues the stride with its route, distance and time', async () => {
     const app = await startTestStride({ isMapEnabled: true });
     await moveWalker(app, MINUTE_MS);

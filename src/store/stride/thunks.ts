@@ -19,6 +19,7 @@ import { saveFinishedRoute } from './saveRoute';
 import {
   selectActiveStride,
   selectActiveStrideId,
+  selectIsStridePaused,
   selectOpenRecord,
   selectStrideRecord,
 } from './selectors';
@@ -115,9 +116,10 @@ export function restoreStride(): AppThunk<Promise<void>> {
     dispatch(restoreConsent());
     const record = selectOpenRecord(getState());
     if (record) {
-      const isExpired = clock.getTime() - record.lastSeenAt >= MAX_DOWNTIME_MS;
-      if (isExpired) dispatch(pauseStrideAt(record.lastSeenAt));
-      dispatch(strideRestored(isExpired ? 'restoredPaused' : 'restored'));
+      const downtimeMs = clock.getTime() - record.lastSeenAt;
+      const mustPause = downtimeMs >= MAX_DOWNTIME_MS && !selectIsStridePaused(getState());
+      if (mustPause) dispatch(pauseStrideAt(record.lastSeenAt));
+      dispatch(strideRestored(mustPause ? 'restoredPaused' : 'restored'));
     }
     await Promise.all([dispatch(refreshLocationPermission()), dispatch(restoreRoute())]).catch(
       crashReporter.reportError,
