@@ -1,3 +1,4 @@
+import { openAccountRow } from './support/account';
 import { DAY_MS, MINUTE_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import {
@@ -52,6 +53,19 @@ test('fills in the code from an invite link', async ({ environment }) => {
   await expect(jonah.findText('Pair with Maya?')).toBeVisible();
 });
 
+test('keeps an invite link that opens a fresh installation until after onboarding', async ({
+  environment,
+}) => {
+  const phone = await environment.createPhone();
+
+  await phone.openLink('pair?code=K7M2QX');
+  await phone.tapButton('Continue');
+  await phone.tapButton('Continue');
+  await phone.tapButton('Save');
+
+  await expect(findField(phone, 'Invite code')).toHaveValue('K7M2QX');
+});
+
 test('pastes a copied invite code', async ({ environment }) => {
   const maya = await environment.createSignedInPhone('maya@example.com', 'Maya');
   await maya.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -104,8 +118,7 @@ test('refuses a second pairing while one is active', async ({ environment }) => 
   const unpairedUser = await environment.createSignedInPhone('priya@example.com', 'Priya');
   const inviteCode = await createInvite(unpairedUser);
 
-  await maya.tapButton('Account');
-  await maya.tapButton(/^Pairing/);
+  await openAccountRow(maya, 'Pairing');
   await maya.tapButton('Enter another code');
   await submitInviteCode(maya, inviteCode);
 

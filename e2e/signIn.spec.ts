@@ -1,3 +1,4 @@
+import { signOut } from './support/account';
 import { MINUTE_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { findPartnerCard } from './support/pairing';
@@ -116,9 +117,7 @@ test('removes the partner and keeps the steps on sign-out', async ({ environment
   const { maya } = await environment.createCouple();
   await maya.addSteps(3_500);
 
-  await maya.tapButton('Account');
-  await maya.tapButton('Sign out');
-  await maya.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(maya);
   await maya.tapButton('Back');
 
   await expect(maya.findText('50% of 7,000')).toBeVisible();

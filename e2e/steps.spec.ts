@@ -1,3 +1,4 @@
+import { openAccountRow } from './support/account';
 import { DAY_MS, MINUTE_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { findPartnerCard, toggleStepSharing } from './support/pairing';
@@ -10,11 +11,6 @@ function findRings({ page }: Phone) {
 
 function findStreak({ page }: Phone) {
   return page.getByRole('img', { name: 'Streak' });
-}
-
-async function openGoals(phone: Phone) {
-  await phone.tapButton('Account');
-  await phone.tapButton(/^Goals/);
 }
 
 test('counts steps after onboarding without an account or a network', async ({ environment }) => {
@@ -48,7 +44,7 @@ test('continues to Home when the step permission is denied', async ({ environmen
 
 test('refuses a goal outside its limits beside the field', async ({ environment }) => {
   const phone = await environment.createOnboardedPhone();
-  await openGoals(phone);
+  await openAccountRow(phone, 'Goals');
 
   await findField(phone, 'Daily goal').fill('250');
   await phone.tapButton('Save');
@@ -58,7 +54,7 @@ test('refuses a goal outside its limits beside the field', async ({ environment 
 
 test('keeps a typed weekly goal when the daily goal changes', async ({ environment }) => {
   const phone = await environment.createOnboardedPhone();
-  await openGoals(phone);
+  await openAccountRow(phone, 'Goals');
 
   await findField(phone, 'Weekly goal').fill('30000');
   await findField(phone, 'Daily goal').fill('9000');
@@ -66,12 +62,12 @@ test('keeps a typed weekly goal when the daily goal changes', async ({ environme
   await expect(phone.findText('9,000 a day')).toBeVisible();
   await phone.tapButton('Back');
 
-  await expect(phone.findText('0 of 30,000')).toBeVisible();
+  await expect(phone.findText('Goal: 30,000')).toBeVisible();
 });
 
 test('asks before discarding an edited goal', async ({ environment }) => {
   const phone = await environment.createOnboardedPhone();
-  await openGoals(phone);
+  await openAccountRow(phone, 'Goals');
   await findField(phone, 'Daily goal').fill('9000');
 
   await phone.tapButton('Back');

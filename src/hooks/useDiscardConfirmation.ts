@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { DiscardSheetProps } from '../components/ui';
 
@@ -10,7 +11,10 @@ import type { DiscardSheetProps } from '../components/ui';
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): DiscardSheetProps {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setPendingAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setPendingAction(data.action);
+  });
 
   return {
     isVisible: pendingAction !== null,

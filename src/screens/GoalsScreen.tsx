@@ -1,6 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch, type ResolverResult } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -18,6 +19,7 @@ import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import type { RootScreenProps } from '../navigation/types';
 import { selectIsOnboarded, selectProfile } from '../store/profile/selectors';
 import { saveGoals } from '../store/profile/thunks';
+import { spacing } from '../theme';
 
 interface GoalFields {
   daily: string;
@@ -89,24 +91,26 @@ export function GoalsScreen({ navigation }: RootScreenProps<'Goals'>): ReactElem
     >
       <ScreenIntro icon="flag" title="Set your own pace">
         {isOnboarded
-          ? 'A change applies from today. Past days keep their goal, so your streak is safe.'
+          ? 'A change applies from today. Past days keep their goal, so your streak stays.'
           : 'Pick what fits an ordinary day. Your partner sets their own.'}
       </ScreenIntro>
-      <FormTextField
-        {...sharedFieldProps}
-        name="daily"
-        label="Daily goal"
-        rules={{ onChange: (event) => deriveWeeklyGoal(event.target.value) }}
-      />
-      <SegmentedControl
-        label="Suggestions"
-        options={SUGGESTED_DAILY_GOALS}
-        value={parseWholeNumber(dailyText) ?? 0}
-        onChange={(goal) => {
-          setGoal('daily', goal);
-          deriveWeeklyGoal(String(goal));
-        }}
-      />
+      <View style={styles.dailyGoal}>
+        <FormTextField
+          {...sharedFieldProps}
+          name="daily"
+          label="Daily goal"
+          rules={{ onChange: (event) => deriveWeeklyGoal(event.target.value) }}
+        />
+        <SegmentedControl
+          label="Suggestions"
+          options={SUGGESTED_DAILY_GOALS}
+          value={parseWholeNumber(dailyText) ?? 0}
+          onChange={(goal) => {
+            setGoal('daily', goal);
+            deriveWeeklyGoal(String(goal));
+          }}
+        />
+      </View>
       <FormTextField
         {...sharedFieldProps}
         name="weekly"
@@ -118,3 +122,7 @@ export function GoalsScreen({ navigation }: RootScreenProps<'Goals'>): ReactElem
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  dailyGoal: { gap: spacing.sm, marginBottom: spacing.md },
+});

@@ -74,7 +74,7 @@ export function StepSourceScreen({ navigation }: RootScreenProps<'StepSource'>):
       }
     >
       <ScreenIntro icon="footsteps" iconSize="large" title="Count your steps">
-        Choose where Alongside gets them from. You can change this later.
+        Choose where your step count comes from. You can change this later.
       </ScreenIntro>
       <OptionGroup label="Step source">
         {SOURCE_OPTIONS.map(({ source, icon, description }) => (

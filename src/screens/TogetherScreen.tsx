@@ -58,8 +58,7 @@ function CoupleSection({ partner }: PartnerProps): ReactElement {
       {coupleStreak === null && (
         <Notice
           icon="eye-off-outline"
-          title={areStepsHidden ? `${displayName} isn’t sharing steps` : 'You aren’t sharing steps'}
-          message="The couple streak shows again when you both share."
+          message={`${areStepsHidden ? `${displayName} isn’t` : 'You aren’t'} sharing steps.`}
         />
       )}
       <EncouragementBar {...encouragementSender} />

@@ -82,7 +82,7 @@ export function PartnerCard({
               {displayName}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {describeStepsStatus(areStepsHidden, stepsAgeMs)}
+              {describeStepsStatus(areStepsHidden, today?.steps === null ? null : stepsAgeMs)}
             </Text>
           </View>
         </Row>

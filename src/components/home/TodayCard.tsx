@@ -13,7 +13,7 @@ import { TodayRings } from './TodayRings';
 
 interface TodayCardProps {
   today: DayProgress;
-  week: { steps: number; goal: number };
+  week: { days: DayProgress[]; steps: number; goal: number };
   streak: Streak;
   isPaired: boolean;
   partnerProgress?: number;
@@ -91,10 +91,16 @@ export function TodayCard({
             This week
           </Text>
           <Text variant="caption" color="textSecondary">
-            <Text variant="caption" weight="semibold">
-              {formatNumber(week.steps)}
-            </Text>
-            {` of ${formatNumber(week.goal)}`}
+            {week.days.some(({ steps }) => steps !== null) ? (
+              <>
+                <Text variant="caption" weight="semibold">
+                  {formatNumber(week.steps)}
+                </Text>
+                {` of ${formatNumber(week.goal)}`}
+              </>
+            ) : (
+              `Goal: ${formatNumber(week.goal)}`
+            )}
           </Text>
         </Row>
         <ProgressBar label="Weekly goal" progress={week.steps / week.goal} />

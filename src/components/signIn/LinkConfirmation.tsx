@@ -29,7 +29,7 @@ export function LinkConfirmation({
       <EmptyState
         icon="link"
         title="Finish signing in"
-        message="Continue only if you asked for this link. The steps on this phone will be saved to its account."
+        message="Continue only if you asked for this link. Your steps will be saved to its account."
       />
     </Screen>
   );

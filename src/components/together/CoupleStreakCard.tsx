@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IsoDate } from '../../domain/dates';
@@ -21,6 +21,8 @@ interface CoupleStreakCardProps {
   partnerDays: DayProgress[] | null;
 }
 
+const RING_STROKE_RATIO = 0.115;
+
 /** Returns the fraction of the goal reached on `date`, or null without a count. */
 function findProgress(days: DayProgress[], date: IsoDate): number | null {
   const day = days.find((candidate) => candidate.date === date);
@@ -34,14 +36,13 @@ function describeProgress(days: DayProgress[] | null, date: IsoDate): string {
 }
 
 function describeStreak(streak: Streak | null): { title: string; caption: string } {
-  if (streak === null) return { title: 'Hidden', caption: 'Couple streak' };
-  return {
-    title: formatCount(streak.current, 'day'),
-    caption:
-      streak.best > 0
-        ? `Couple streak · best ${formatNumber(streak.best)}`
-        : 'Your streak starts when you both meet your goals.',
-  };
+  if (streak === null)
+    return { title: 'Streak hidden', caption: 'It shows again when you both share steps.' };
+  const bestText = `Couple streak · best ${formatNumber(streak.best)}`;
+  if (streak.current > 0) return { title: formatCount(streak.current, 'day'), caption: bestText };
+  return streak.best > 0
+    ? { title: 'A fresh start', caption: bestText }
+    : { title: 'Start a streak', caption: 'It begins when you both meet your goals.' };
 }
 
 export function CoupleStreakCard({
@@ -56,23 +57,21 @@ export function CoupleStreakCard({
   const dayRingSize = useIsCompact() ? 31 : 38;
   const { title, caption } = describeStreak(streak);
 
-  function renderRings(date: IsoDate, size: number, icon?: ReactElement): ReactElement {
-    const strokeWidth = size * (icon ? 0.105 : 0.13);
+  function getRingProps(date: IsoDate, size: number): ComponentProps<typeof ProgressRings> {
+    return {
+      size,
+      strokeWidth: size * RING_STROKE_RATIO,
+      partnerStrokeWidth: size * RING_STROKE_RATIO,
+      trackColor: colors.surface,
+      selfProgress: findProgress(selfDays, date) ?? 0,
+      partnerProgress: partnerDays ? (findProgress(partnerDays, date) ?? 0) : undefined,
+    };
+  }
+
+  function describeDay(date: IsoDate): string {
     const selfText = `you ${describeProgress(selfDays, date)}`;
     const partnerText = `${partnerName} ${describeProgress(partnerDays, date)}`;
-    return (
-      <ProgressRings
-        size={size}
-        strokeWidth={strokeWidth}
-        partnerStrokeWidth={strokeWidth}
-        trackColor={colors.surface}
-        selfProgress={findProgress(selfDays, date) ?? 0}
-        partnerProgress={partnerDays ? (findProgress(partnerDays, date) ?? 0) : undefined}
-        label={icon ? undefined : `${formatDate(date, 'weekday')}: ${selfText}, ${partnerText}`}
-      >
-        {icon}
-      </ProgressRings>
-    );
+    return `${formatDate(date, 'weekday')}: ${selfText}, ${partnerText}`;
   }
 
   return (
@@ -84,17 +83,17 @@ export function CoupleStreakCard({
     >
       <Row>
         <View accessible style={styles.summary}>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {title}
-          </Text>
+          <Text variant={streak?.current ? 'display' : 'stat'}>{title}</Text>
           <Text variant="callout">{caption}</Text>
         </View>
-        {renderRings(todayDate, dayRingSize * 2.2, <Icon name="heart" tone="self" />)}
+        <ProgressRings {...getRingProps(todayDate, dayRingSize * 2.2)}>
+          <Icon name="heart" size={18} tone="self" />
+        </ProgressRings>
       </Row>
       <View style={styles.week}>
         {weekDates.map((date) => (
           <View key={date} style={styles.day}>
-            {renderRings(date, dayRingSize)}
+            <ProgressRings {...getRingProps(date, dayRingSize)} label={describeDay(date)} />
             <Text
               aria-hidden
               variant="caption"

@@ -51,7 +51,10 @@ export function CodeField({
               key={index}
               style={[
                 styles.cell,
-                { backgroundColor: colors.surfaceAlt, borderColor: getBorderColor(index) },
+                {
+                  backgroundColor: index < value.length ? colors.surface : colors.surfaceAlt,
+                  borderColor: getBorderColor(index),
+                },
               ]}
             >
               <Text variant="stat">{value[index]}</Text>

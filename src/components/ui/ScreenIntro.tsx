@@ -6,9 +6,9 @@ import type { IconName } from './Icon';
 import { RingIllustration } from './RingIllustration';
 import { Text } from './Text';
 import { useIsCompact } from './useIsCompact';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface ScreenIntroProps {
-  /** Left out on small phones, so that the fields stay above the keyboard. */
   icon?: IconName;
   /** `large` suits a screen on which no keyboard opens by itself. */
   iconSize?: keyof typeof ILLUSTRATION_SIZES;
@@ -18,7 +18,7 @@ interface ScreenIntroProps {
 
 const ILLUSTRATION_SIZES = { regular: 88, large: 148 };
 
-/** The question or task at the top of a form, with one sentence of explanation. */
+/** The heading and explanation of a form. It shrinks so that the fields stay above the keyboard. */
 export function ScreenIntro({
   icon,
   iconSize = 'regular',
@@ -26,9 +26,10 @@ export function ScreenIntro({
   children,
 }: ScreenIntroProps): ReactElement {
   const isCompact = useIsCompact();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.intro}>
-      {icon && !isCompact && (
+      {icon && !isCompact && !isKeyboardVisible && (
         <View style={styles.illustration}>
           <RingIllustration icon={icon} size={ILLUSTRATION_SIZES[iconSize]} />
         </View>
@@ -36,9 +37,11 @@ export function ScreenIntro({
       <Text role="heading" variant={isCompact ? 'stat' : 'title'} align="center">
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
-        {children}
-      </Text>
+      {!(isCompact && isKeyboardVisible) && (
+        <Text color="textSecondary" align="center">
+          {children}
+        </Text>
+      )}
     </View>
   );
 }

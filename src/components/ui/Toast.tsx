@@ -49,9 +49,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+/** Replaces the visible toast, and announces `message` to screen readers. */
 export function showToast(message: string, kind: keyof typeof TOAST_ICONS = 'info'): void {
   // The provider assigns `Toast` in its mount effect, which runs after those of its children.
-  queueMicrotask(() => Toast.show(message, { data: { icon: TOAST_ICONS[kind] } }));
+  queueMicrotask(() => {
+    Toast.hideAll();
+    Toast.show(message, { data: { icon: TOAST_ICONS[kind] } });
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -1,0 +1,94 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createTestStore } from '../../test/createTestStore';
+import { advanceUiTime, pressControl, renderScreen } from '../../test/renderScreen';
+import {
+  completeOnboarding,
+  openApp,
+  pairWithPartner,
+  recordSteps,
+  signIn,
+} from '../../test/sessions';
+import { selectToday } from '../store/steps/selectors';
+
+const CELEBRATION_DURATION_MS = 2_000;
+
+async function createOnboardedApp() {
+  const app = await createTestStore();
+  await completeOnboarding(app);
+  await openApp(app);
+  await recordSteps(app, 6_999);
+  return app;
+}
+
+function queryCelebration() {
+  return screen.queryByTestId('goal-celebration', { includeHiddenElements: true });
+}
+
+describe('goal celebration', () => {
+  it('starts with the step that meets the goal', async () => {
+    const app = await createOnboardedApp();
+    await renderScreen(app, 'Tabs');
+    expect(queryCelebration()).toBeNull();
+
+    await act(() => recordSteps(app, 1));
+
+    expect(queryCelebration()).not.toBeNull();
+  });
+
+  it('does not repeat after a restart on the same day', async () => {
+    const app = await createOnboardedApp();
+    await recordSteps(app, 1);
+    await renderScreen(app, 'Tabs');
+    await advanceUiTime(CELEBRATION_DURATION_MS);
+    screen.unmount();
+
+    const restartedApp = await app.restartApp();
+    await openApp(restartedApp);
+    await renderScreen(restartedApp, 'Tabs');
+
+    expect(screen.getByText(/^Goal met/)).toBeVisible();
+    expect(queryCelebration()).toBeNull();
+  });
+
+  it('waits until Home is visible', async () => {
+    const app = await createOnboardedApp();
+    await renderScreen(app, 'Tabs');
+    await pressControl('Account');
+    await act(() => recordSteps(app, 1));
+    await advanceUiTime(CELEBRATION_DURATION_MS);
+
+    await pressControl('Back');
+
+    expect(queryCelebration()).not.toBeNull();
+  });
+});
+
+describe('partner steps', () => {
+  const STEP_TEXTS = /^(0|No data|Steps not shared)$/;
+
+  async function renderPairedHome(steps) {
+    const app = await createOnboardedApp();
+    await signIn(app);
+    const { date, startsAt, endsAt } = selectToday(app.getState());
+    const day = {
+      date,
+      steps,
+      goal: 8_000,
+      startsAt: new Date(startsAt).toISOString(),
+      endsAt: new Date(endsAt).toISOString(),
+    };
+    await pairWithPartner(app, { steps: steps === 'hidden' ? null : { days: [day], ageMs: 0 } });
+    await renderScreen(app, 'Tabs');
+  }
+
+  it.each([
+    [0, '0'],
+    [null, 'No data'],
+    ['hidden', 'Steps not shared'],
+  ])('shows a count of %s as "%s"', async (steps, expectedText) => {
+    await renderPairedHome(steps);
+
+    expect(screen.getByText(STEP_TEXTS)).toHaveTextContent(expectedText);
+  });
+});
