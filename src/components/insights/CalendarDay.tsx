@@ -5,10 +5,11 @@ import type { IsoDate } from '../../domain/dates';
 import { calculateProgress, isGoalMet, type DayProgress } from '../../domain/days';
 import { formatDate } from '../../domain/formatTimes';
 import { radius, useTheme } from '../../theme';
-import { Icon, ProgressRings, Text, useIsCompact } from '../ui';
+import { Icon, ProgressRings, Text } from '../ui';
 import { describeSteps } from './insightLabels';
 
-const RING_WIDTH = 2;
+const DIAMETER = 31;
+const RING_WIDTH = 2.5;
 
 interface CalendarDayProps {
   date: IsoDate;
@@ -17,10 +18,9 @@ interface CalendarDayProps {
   isMetByBoth: boolean;
 }
 
-/** The ring is closed and filled for a met goal, and absent for a day without data. */
+/** A met goal is a disc, any other count is a ring, and a day without data is only its number. */
 export function CalendarDay({ date, todayDate, day, isMetByBoth }: CalendarDayProps): ReactElement {
-  const { colors, tones } = useTheme();
-  const size = useIsCompact() ? 31 : 36;
+  const { colors } = useTheme();
   const isMet = day !== undefined && isGoalMet(day);
   const value = describeSteps(day) + (isMetByBoth ? ' by you both' : '');
 
@@ -29,19 +29,12 @@ export function CalendarDay({ date, todayDate, day, isMetByBoth }: CalendarDayPr
       accessible
       role="img"
       aria-label={formatDate(date, 'dayMonth') + (date > todayDate ? '' : `: ${value}`)}
-      style={[
-        styles.day,
-        { width: size, height: size },
-        isMet && [
-          styles.met,
-          { backgroundColor: tones.self.tint, borderColor: tones.self.graphic },
-        ],
-      ]}
+      style={[styles.day, isMet && { backgroundColor: colors.primary }]}
     >
       {day && day.steps !== null && !isMet && (
         <View style={StyleSheet.absoluteFill}>
           <ProgressRings
-            size={size}
+            size={DIAMETER}
             strokeWidth={RING_WIDTH}
             selfProgress={calculateProgress(day)}
           />
@@ -50,8 +43,8 @@ export function CalendarDay({ date, todayDate, day, isMetByBoth }: CalendarDayPr
       <Text
         variant="caption"
         weight={isMet || date === todayDate ? 'bold' : 'medium'}
-        color="textSecondary"
-        tone={isMet || date === todayDate ? 'self' : undefined}
+        color={isMet ? 'onPrimary' : 'textSecondary'}
+        tone={date === todayDate && !isMet ? 'self' : undefined}
         maxFontSizeMultiplier={1.3}
       >
         {formatDate(date, 'dayOfMonth')}
@@ -66,7 +59,13 @@ export function CalendarDay({ date, todayDate, day, isMetByBoth }: CalendarDayPr
 }
 
 const styles = StyleSheet.create({
-  day: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  met: { borderWidth: RING_WIDTH },
-  badge: { position: 'absolute', right: -6, bottom: -6, padding: 2, borderRadius: radius.pill },
+  day: {
+    width: DIAMETER,
+    height: DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+
+  badge: { position: 'absolute', right: -6, bottom: -4, padding: 2, borderRadius: radius.pill },
 });

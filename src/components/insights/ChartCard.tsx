@@ -6,7 +6,7 @@ import type { DateRange, IsoDate } from '../../domain/dates';
 import { formatNumber } from '../../domain/formatNumbers';
 import type { Granularity, InsightsPage } from '../../domain/insights';
 import { spacing, useTheme } from '../../theme';
-import { Card, Divider, Row, Text } from '../ui';
+import { Card, Divider, Row, Text, useIsCompact } from '../ui';
 import { BarChart, GOAL_LINE_STYLE } from './BarChart';
 import { formatPeriod } from './insightLabels';
 
@@ -26,6 +26,7 @@ interface ChartCardProps {
 
 export function ChartCard({ page, todayDate, title, pager }: ChartCardProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const [selectedRange, setSelectedRange] = useState<DateRange>();
   const { bars, granularity } = page;
   const selectedBar = bars.find(
@@ -44,7 +45,9 @@ export function ChartCard({ page, todayDate, title, pager }: ChartCardProps): Re
               : (title ?? formatPeriod(page.range, granularity, todayDate))}
           </Text>
           <View style={styles.total}>
-            <Text variant="title">{steps === null ? 'No data' : formatNumber(steps)}</Text>
+            <Text variant={isCompact ? 'stat' : 'title'}>
+              {steps === null ? 'No data' : formatNumber(steps)}
+            </Text>
             {steps !== null && (
               <Text variant="callout" color="textSecondary">
                 {selectedBar && granularity === 'monthly' ? 'steps a day' : 'steps'}

@@ -92,7 +92,7 @@ export function GoalCalendar({
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.sm },
+  grid: { gap: spacing.md },
   week: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center' },
   legend: { justifyContent: 'center' },
