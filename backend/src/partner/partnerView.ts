@@ -1,9 +1,9 @@
 import type { AppContext } from '../AppContext.js';
-import { addDaysToDate, formatDate, getLaterDate } from '../dates.js';
+import { addDaysToDate, formatDate } from '../dates.js';
 import { getPartnerLocation } from '../location/partnerLocation.js';
-import { listProgress } from '../steps/queries.js';
-import { calculateStreak, getCoupleOwner } from '../streaks/service.js';
-import { findCouple, type Couple } from './queries.js';
+import { hasStarted } from '../steps/days.js';
+import { calculateCoupleStreak } from '../streaks/service.js';
+import { findCoupleSnapshot, type CoupleSnapshot } from './queries.js';
 import type { DateRange, PartnerSteps, PartnerView } from './schemas.js';
 
 /** Covers the viewer's calendar week, whatever the time zones of the two users. */
@@ -12,14 +12,10 @@ function getRecentRange(now: Date): DateRange {
   return { from: addDaysToDate(utcDate, -7), to: addDaysToDate(utcDate, 1) };
 }
 
-async function getPartnerSteps(
-  { pool, clock }: AppContext,
-  { partnerId, partnerStartDate }: Couple,
-  { from, to }: DateRange,
-): Promise<PartnerSteps> {
-  const now = clock.getDate();
-  const sharedRange = { from: getLaterDate(from, partnerStartDate), to };
-  const days = await listProgress(pool, [partnerId], sharedRange, now);
+function getPartnerSteps(couple: CoupleSnapshot, now: Date): PartnerSteps {
+  const days = couple.partnerDaysInRange.filter(
+    (day) => day.date >= couple.partnerStartDate && hasStarted(day, now),
+  );
   const lastUploadMs = Math.max(...days.map((day) => Date.parse(day.updatedAt)));
   return {
     days: days.map(({ date, startsAt, endsAt, goal, steps }) => ({
@@ -42,21 +38,19 @@ export async function findPartnerView(
   viewerId: string,
   range = getRecentRange(context.clock.getDate()),
 ): Promise<PartnerView | null> {
-  const { pool, clock } = context;
-  const couple = await findCouple(pool, viewerId);
+  const couple = await findCoupleSnapshot(context.pool, viewerId, range);
   if (!couple) {
     return null;
   }
+  const now = context.clock.getDate();
   // The couple streak reveals whether each user met their goal.
   const isStreakVisible = couple.isPartnerSharingSteps && couple.isUserSharingSteps;
   return {
     pairingId: couple.pairingId,
     displayName: couple.partnerName,
     startDate: couple.partnerStartDate,
-    steps: couple.isPartnerSharingSteps ? await getPartnerSteps(context, couple, range) : null,
-    coupleStreak: isStreakVisible
-      ? await calculateStreak(pool, getCoupleOwner(couple), couple.lastCheckpoint, clock.getDate())
-      : null,
+    steps: couple.isPartnerSharingSteps ? getPartnerSteps(couple, now) : null,
+    coupleStreak: isStreakVisible ? calculateCoupleStreak(couple, now) : null,
     location: await getPartnerLocation(context, viewerId),
   };
 }

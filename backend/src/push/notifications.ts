@@ -22,10 +22,10 @@ export const PREFERENCE_GROUPS: Record<PushData['kind'], keyof NotificationPrefe
 };
 
 const ENCOURAGEMENT_TEXTS: Record<EncouragementKind, string> = {
-  cheer: 'Cheering you on!',
-  almost: 'Almost there!',
-  proud: 'Proud of you.',
-  walkTogether: 'Let’s walk together.',
+  cheer: 'Cheering you on',
+  almost: 'You’re almost there',
+  proud: 'Proud of you',
+  walkTogether: 'Walk with me?',
 };
 
 export function formatNotification(

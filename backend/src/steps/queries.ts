@@ -1,4 +1,4 @@
-import { defineQuery, type Database } from '../database/query.js';
+import { defineQuery, getOnlyRow, type Database } from '../database/query.js';
 import type { DayProgress } from './days.js';
 import type { DayRecord } from './schemas.js';
 
@@ -17,6 +17,14 @@ const PROGRESS_COLUMNS = `date, ${formatInstantColumn('starts_at')} AS "startsAt
 
 const RECORD_COLUMNS = `${PROGRESS_COLUMNS}, installation_id AS "installationId", source, revision`;
 
+/** Builds a subquery for the `StoredProgress[]` that matches the constant SQL `condition`. */
+export function buildProgressSubquery(condition: string): string {
+  return `(SELECT coalesce(json_agg(day ORDER BY date), '[]')
+           FROM (SELECT user_id AS "userId", ${PROGRESS_COLUMNS},
+                        ${formatInstantColumn('updated_at')} AS "updatedAt"
+                 FROM daily_steps WHERE ${condition}) AS day)`;
+}
+
 const selectDaysByDate = defineQuery<DayRecord>(
   'selectDaysByDate',
   `SELECT ${RECORD_COLUMNS} FROM daily_steps WHERE user_id = $1 AND date = ANY($2)`,
@@ -28,11 +36,9 @@ const selectDayPage = defineQuery<DayRecord>(
    WHERE user_id = $1 AND date >= $2 ORDER BY date LIMIT $3`,
 );
 
-const selectProgress = defineQuery<StoredProgress>(
+const selectProgress = defineQuery<{ days: StoredProgress[] }>(
   'selectProgress',
-  `SELECT user_id AS "userId", ${PROGRESS_COLUMNS}, ${formatInstantColumn('updated_at')} AS "updatedAt"
-   FROM daily_steps WHERE user_id = ANY($1) AND date BETWEEN $2 AND $3 AND starts_at <= $4
-   ORDER BY date`,
+  `SELECT ${buildProgressSubquery('user_id IN ($1, $2) AND date > $3')} AS days`,
 );
 
 const upsertDays = defineQuery(
@@ -65,14 +71,13 @@ export function listDaysFrom(
   return selectDayPage(database, [userId, from, limit]);
 }
 
-/** Returns the days of `userIds` in the inclusive range that have started, sorted by date. */
-export function listProgress(
+/** Returns the days of one or two users that follow `date`, sorted by date. */
+export async function listProgressAfter(
   database: Database,
-  userIds: string[],
-  { from, to = 'infinity' }: { from: string; to?: string },
-  now: Date,
+  [firstUserId, secondUserId]: string[],
+  date: string,
 ): Promise<StoredProgress[]> {
-  return selectProgress(database, [userIds, from, to, now]);
+  return getOnlyRow(await selectProgress(database, [firstUserId, secondUserId, date])).days;
 }
 
 export async function saveDays(

@@ -28,6 +28,11 @@ const deleteCheckpointsFromDate = defineQuery(
   'DELETE FROM streaks WHERE owner_id = $1 AND last_date >= $2',
 );
 
+const deleteOldCheckpoints = defineQuery(
+  'deleteOldCheckpoints',
+  'DELETE FROM streaks WHERE owner_id = $1 AND last_date < $2 AND extract(day FROM last_date) <> 1',
+);
+
 export async function findLastCheckpoint(
   database: Database,
   ownerId: string,
@@ -43,6 +48,15 @@ export async function saveCheckpoints(
 ): Promise<void> {
   const [userId, pairingId] = kind === 'personal' ? [id, null] : [null, id];
   await insertCheckpoints(database, [userId, pairingId, JSON.stringify(checkpoints)]);
+}
+
+/** Deletes the checkpoints before `date`, except the one on the first day of each month. */
+export async function pruneCheckpointsBefore(
+  database: Database,
+  ownerId: string,
+  date: string,
+): Promise<void> {
+  await deleteOldCheckpoints(database, [ownerId, date]);
 }
 
 export async function deleteCheckpoints(

@@ -3,12 +3,14 @@ import type { AppContext } from '../AppContext.js';
 import type { Database } from '../database/query.js';
 import { addDaysToDate, formatDate, getLaterDate } from '../dates.js';
 import { MIN_DATE } from '../http/schemas.js';
-import type { Couple } from '../partner/queries.js';
-import { listProgress } from '../steps/queries.js';
+import type { Couple, CoupleSnapshot } from '../partner/queries.js';
+import { hasStarted } from '../steps/days.js';
+import { listProgressAfter, type StoredProgress } from '../steps/queries.js';
 import { countStreak, type Checkpoint } from './counting.js';
 import {
   deleteCheckpoints,
   findLastCheckpoint,
+  pruneCheckpointsBefore,
   saveCheckpoints,
   type StreakOwner,
 } from './queries.js';
@@ -16,6 +18,8 @@ import type { Streak } from './schemas.js';
 
 /** A date this far behind the UTC date has ended in every time zone, and so has the next date. */
 const FINAL_AFTER_DAYS = 3;
+/** The phone re-reads this many days, so each of them keeps a checkpoint to resume from. */
+const DAILY_CHECKPOINT_COUNT = 7;
 
 export function getPersonalOwner(userId: string): StreakOwner {
   return { kind: 'personal', id: userId, userIds: [userId], startDate: MIN_DATE };
@@ -30,37 +34,48 @@ export function getCoupleOwner(couple: Couple): StreakOwner {
   };
 }
 
-/** Counts the owner's days after `checkpoint`, or all of them if it is null. */
-async function countDaysAfter(
-  database: Database,
-  { userIds, startDate }: StreakOwner,
-  checkpoint: Checkpoint | null,
-  now: Date,
-): Promise<Checkpoint[]> {
-  const start = checkpoint ?? { lastDate: addDaysToDate(startDate, -1), current: 0, best: 0 };
-  const from = addDaysToDate(start.lastDate, 1);
-  const days = await listProgress(database, userIds, { from }, now);
-  const daysByUser = userIds.map((userId) => days.filter((day) => day.userId === userId));
-  return countStreak(start, daysByUser, now);
+function createInitialCheckpoint({ startDate }: StreakOwner): Checkpoint {
+  return { lastDate: addDaysToDate(startDate, -1), current: 0, best: 0 };
 }
 
-export async function calculateStreak(
-  database: Database,
-  owner: StreakOwner,
-  lastCheckpoint: Checkpoint | null,
+function groupStartedDays(
+  { userIds }: StreakOwner,
+  days: StoredProgress[],
   now: Date,
-): Promise<Streak> {
-  const checkpoints = await countDaysAfter(database, owner, lastCheckpoint, now);
+): StoredProgress[][] {
+  return userIds.map((userId) =>
+    days.filter((day) => day.userId === userId && hasStarted(day, now)),
+  );
+}
+
+function getLastStreak(checkpoints: Checkpoint[]): Streak {
   const { current = 0, best = 0 } = checkpoints.at(-1) ?? {};
   return { current, best };
+}
+
+/** Returns the checkpoints that follow the owner's last stored one. */
+async function calculateCheckpoints(
+  database: Database,
+  owner: StreakOwner,
+  now: Date,
+): Promise<Checkpoint[]> {
+  const start = (await findLastCheckpoint(database, owner.id)) ?? createInitialCheckpoint(owner);
+  const days = await listProgressAfter(database, owner.userIds, start.lastDate);
+  return countStreak(start, groupStartedDays(owner, days, now), now);
 }
 
 export async function getPersonalStreak(
   { pool, clock }: AppContext,
   userId: string,
 ): Promise<Streak> {
-  const lastCheckpoint = await findLastCheckpoint(pool, userId);
-  return calculateStreak(pool, getPersonalOwner(userId), lastCheckpoint, clock.getDate());
+  return getLastStreak(await calculateCheckpoints(pool, getPersonalOwner(userId), clock.getDate()));
+}
+
+export function calculateCoupleStreak(snapshot: CoupleSnapshot, now: Date): Streak {
+  const owner = getCoupleOwner(snapshot);
+  const start = snapshot.lastCheckpoint ?? createInitialCheckpoint(owner);
+  const daysByUser = groupStartedDays(owner, snapshot.daysAfterCheckpoint, now);
+  return getLastStreak(countStreak(start, daysByUser, now));
 }
 
 /** Recalculates the checkpoints from `firstChangedDate` on. The caller holds the owner's lock. */
@@ -72,10 +87,15 @@ export async function updateCheckpoints(
 ): Promise<void> {
   await deleteCheckpoints(client, owner.id, firstChangedDate);
   const lastFinalDate = addDaysToDate(formatDate(now), -FINAL_AFTER_DAYS);
-  const lastCheckpoint = await findLastCheckpoint(client, owner.id);
-  const checkpoints = await countDaysAfter(client, owner, lastCheckpoint, now);
+  const checkpoints = await calculateCheckpoints(client, owner, now);
   const finalCheckpoints = checkpoints.filter(({ lastDate }) => lastDate <= lastFinalDate);
-  if (finalCheckpoints.length > 0) {
+  const lastDate = finalCheckpoints.at(-1)?.lastDate;
+  if (lastDate) {
     await saveCheckpoints(client, owner, finalCheckpoints);
+    await pruneCheckpointsBefore(
+      client,
+      owner.id,
+      addDaysToDate(lastDate, -DAILY_CHECKPOINT_COUNT),
+    );
   }
 }
