@@ -1,3 +1,4 @@
+import { signOut } from './support/account';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
@@ -244,9 +245,7 @@ test('an offline sign-out removes the location on reconnect', async ({ environme
   const { walker, partner } = await createSharedStride(environment, 'Precise');
   await walker.setOnline(false);
   await walker.tapButton('Minimize walk');
-  await walker.tapButton('Account');
-  await walker.tapButton('Sign out');
-  await walker.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(walker);
   await walker.restartApp();
   await expect(walker.findText(PENDING_NOTICE)).toBeVisible();
 

@@ -38,6 +38,8 @@ function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactE
   const isViewerOffline = useAppSelector(selectIsOffline);
   const { units } = useAppSelector(selectProfile);
   const { icon, tone } = LOCATION_BADGES[location.state];
+  // The ended tone's text color is legible only on its own tint.
+  const illustrationTone = tone === 'ended' ? 'neutral' : tone;
   const { title, message } = describePartnerLocation(location, {
     name,
     units,
@@ -58,8 +60,15 @@ function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactE
         ) : (
           <MapPlaceholder
             maxGraphicSize={MAX_ILLUSTRATION_SIZE}
-            renderGraphic={(size) => <RingIllustration icon={icon} tone="neutral" size={size} />}
-            caption={message}
+            renderGraphic={(size) => (
+              <RingIllustration icon={icon} tone={illustrationTone} size={size} />
+            )}
+            title={message}
+            caption={
+              location.state === 'unavailable'
+                ? 'The map returns when it has one again.'
+                : 'A map appears here when they choose to share.'
+            }
           />
         )
       }

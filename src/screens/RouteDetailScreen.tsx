@@ -1,13 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapButton } from '../components/location/MapButton';
 import { MapLayout, useMapInsets } from '../components/location/MapLayout';
+import { MapPlaceholder } from '../components/location/MapPlaceholder';
 import { formatTimeRange, getStrideTitle } from '../components/routes/describeStride';
 import { RouteMap } from '../components/routes/RouteMap';
+import { RouteThumbnailImage } from '../components/routes/RouteThumbnailImage';
 import { StrideStats } from '../components/stride/StrideStats';
 import { Button, ConfirmSheet, Divider, Notice, Row, showToast, Text } from '../components/ui';
 import { formatDate, formatElapsedTime } from '../domain/formatTimes';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useLastPresentValue } from '../hooks/useLastPresentValue';
 import { useRouteDeletion } from '../hooks/useRouteDeletion';
 import { useRoutePoints } from '../hooks/useRoutePoints';
 import type { RootScreenProps } from '../navigation/types';
@@ -15,6 +19,8 @@ import { selectProfile } from '../store/profile/selectors';
 import { selectRouteSummary } from '../store/routes/selectors';
 import { exportRoute } from '../store/routes/thunks';
 import { spacing } from '../theme';
+
+const MAX_THUMBNAIL_SIZE = 200;
 
 export function RouteDetailScreen({
   navigation,
@@ -24,9 +30,16 @@ export function RouteDetailScreen({
   const mapInsets = useMapInsets();
   const { requestDeletion } = useRouteDeletion();
   const loadedPoints = useRoutePoints(params.strideId);
-  const summary = useAppSelector((state) => selectRouteSummary(state, params.strideId));
+  const storedSummary = useAppSelector((state) => selectRouteSummary(state, params.strideId));
+  const summary = useLastPresentValue(storedSummary);
+  const isFocused = useIsFocused();
   const { units } = useAppSelector(selectProfile);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  // Deletion and a change of account both remove the summary.
+  useEffect(() => {
+    if (!storedSummary && isFocused) navigation.popTo('Tabs');
+  }, [storedSummary, isFocused, navigation]);
 
   if (!summary) return null;
 
@@ -36,15 +49,27 @@ export function RouteDetailScreen({
     );
   }
 
-  async function handleDelete(): Promise<void> {
+  function handleDelete(): void {
     setIsConfirmingDeletion(false);
-    if (await requestDeletion(params.strideId)) navigation.goBack();
+    void requestDeletion(params.strideId);
   }
 
   return (
     <MapLayout
       topBar={<MapButton icon="chevron-back" label="Routes" onPress={navigation.goBack} />}
-      backdrop={loadedPoints && <RouteMap points={loadedPoints.points} {...mapInsets} />}
+      backdrop={
+        loadedPoints?.points.length === 0 ? (
+          <MapPlaceholder
+            maxGraphicSize={MAX_THUMBNAIL_SIZE}
+            renderGraphic={(size) => (
+              <RouteThumbnailImage thumbnail={summary.thumbnail} size={size} />
+            )}
+            caption="Only its outline is left."
+          />
+        ) : (
+          loadedPoints && <RouteMap points={loadedPoints.points} {...mapInsets} />
+        )
+      }
       footer={
         <Row gap="sm" style={styles.actions}>
           <Button
@@ -78,7 +103,7 @@ export function RouteDetailScreen({
         <Notice
           tone="warning"
           icon="warning-outline"
-          message={`${loadedPoints.points.length > 0 ? 'Part of this' : 'This'} route couldn’t be read. The totals are still right.`}
+          message="Part of this route couldn’t be read. The totals are still right."
         />
       )}
       <Divider />

@@ -44,14 +44,14 @@ interface SectionProps {
 }
 
 function VisibilityNotice({ summary }: { summary: SharingSummary }): ReactElement {
-  const { partnerName, visibleData, locationNote, icon, tone = 'partner' } = summary;
+  const { partnerName, visibleData, locationNote, icon } = summary;
   const message = (
     <>
       <Strong>Right now {partnerName} sees</Strong> {visibleData ?? 'only your name'}.{'\n'}
       {locationNote}
     </>
   );
-  return <Notice icon={icon} tone={tone} message={message} />;
+  return <Notice icon={icon} tone="partner" message={message} />;
 }
 
 function StepSharingSection(): ReactElement {

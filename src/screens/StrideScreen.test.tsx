@@ -108,6 +108,15 @@ it.each([
   expect((await app.services.location.getPermission()).status).toBe('undetermined');
 });
 
+it('offers the pedometer after a minute without steps', async () => {
+  const { app } = await renderUnsharedStride();
+  await advanceUiTime(60_000);
+
+  await pressControl('Count steps live');
+
+  expect(await app.services.stepSources.pedometer.getPermission()).toBe('granted');
+});
+
 it('warns about the last location while a Revoke is unconfirmed', async () => {
   const { backend } = await renderSharedStride();
   backend.setFault('offline');

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { MapLayout, useMapInsets } from '../components/location/MapLayout';
 import { RouteMap } from '../components/routes/RouteMap';
 import {
@@ -8,25 +7,26 @@ import {
   isLocationUpgradePending,
 } from '../components/sharing/describeSharing';
 import { LiveRouteSwitch } from '../components/sharing/LiveRouteSwitch';
-import { BATTERY_NOTICE } from '../components/sharing/locationNotices';
 import { NoticeList } from '../components/sharing/NoticeList';
 import { LEVEL_APPEARANCES } from '../components/sharing/sharingLevels';
 import { LevelSheet } from '../components/stride/LevelSheet';
 import { LocationPermissionSheet } from '../components/stride/LocationPermissionSheet';
 import { StrideControls } from '../components/stride/StrideControls';
-import { StrideRing } from '../components/stride/StrideRing';
+import { RingTime, StrideRing } from '../components/stride/StrideRing';
 import { StrideStats } from '../components/stride/StrideStats';
 import { StrideTopBar } from '../components/stride/StrideTopBar';
-import { Button, Divider, Notice, StatValue, SwitchRow, Text, type Stat } from '../components/ui';
+import { Button, Divider, StatValue, SwitchRow, Text, type Stat } from '../components/ui';
 import type { SharingLevel } from '../domain/sharing';
 import type { Stride } from '../domain/stride';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useConsentChange } from '../hooks/useConsentChange';
 import { useElapsedTime } from '../hooks/useElapsedTime';
+import { useLastPresentValue } from '../hooks/useLastPresentValue';
 import { useLocationNotices } from '../hooks/useLocationNotices';
 import { useMapSwitch } from '../hooks/useMapSwitch';
 import { usePartnerName } from '../hooks/usePartnerName';
 import { useStrideLevelOptions } from '../hooks/useStrideLevelOptions';
+import { useStrideTips } from '../hooks/useStrideTips';
 import type { RootScreenProps } from '../navigation/types';
 import {
   selectConsent,
@@ -36,15 +36,14 @@ import {
 import { resumeSharing, revokeLocation, setLiveRoute } from '../store/consent/thunks';
 import { selectCurrentFix } from '../store/location/selectors';
 import { selectProfile } from '../store/profile/selectors';
-import { selectToday } from '../store/steps/selectors';
+import { selectAreStepsUnavailable, selectToday } from '../store/steps/selectors';
 import {
   selectActiveStride,
   selectFinishedStride,
-  selectIsBatteryTipDismissed,
   selectIsRecordingRoute,
   selectStridePoints,
 } from '../store/stride/selectors';
-import { dismissBatteryTip, finishStride, pauseStride, resumeStride } from '../store/stride/thunks';
+import { finishStride, pauseStride, resumeStride } from '../store/stride/thunks';
 
 type StrideScreenProps = RootScreenProps<'Stride'>;
 
@@ -118,13 +117,14 @@ function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
   const mapInsets = useMapInsets();
   const partnerName = usePartnerName();
   const notices = useLocationNotices();
+  const tips = useStrideTips();
   const { optionsProps, permissionNotice } = useStrideLevelOptions();
   const status = useAppSelector(selectSharingStatus);
   const consent = useAppSelector(selectConsent);
   const isRecordingRoute = useAppSelector(selectIsRecordingRoute);
   const points = useAppSelector(selectStridePoints);
   const currentFix = useAppSelector(selectCurrentFix);
-  const isBatteryTipDismissed = useAppSelector(selectIsBatteryTipDismissed);
+  const areStepsUnavailable = useAppSelector(selectAreStepsUnavailable);
   const today = useAppSelector(selectToday);
   const { units } = useAppSelector(selectProfile);
   const [isLevelSheetVisible, setIsLevelSheetVisible] = useState(false);
@@ -153,13 +153,9 @@ function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
             goalProgress={today.steps === null ? null : today.steps / today.goal}
             isPaused={isPaused}
             caption={isRecordingRoute && !isPaused ? 'Finding your location…' : visibilityText}
-            renderTime={(variant) => (
+            renderTime={(ringSize) => (
               <ElapsedTime>
-                {(elapsedTime) => (
-                  <Text role="timer" variant={variant}>
-                    {elapsedTime}
-                  </Text>
-                )}
+                {(elapsedTime) => <RingTime ringSize={ringSize} elapsedTime={elapsedTime} />}
               </ElapsedTime>
             )}
           />
@@ -174,17 +170,12 @@ function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
         />
       }
     >
-      <NoticeList notices={notices} />
-      {Platform.OS === 'android' && isRecordingRoute && !isBatteryTipDismissed && (
-        <Notice
-          {...BATTERY_NOTICE}
-          action={{ label: 'Got it', onPress: () => dispatch(dismissBatteryTip()) }}
-        />
-      )}
+      <NoticeList notices={[...notices, ...tips]} />
       <StrideStats
         size="large"
         timeStat={hasMap ? createTimeStat(isPaused) : undefined}
         totals={stride}
+        areStepsUnavailable={areStepsUnavailable}
         units={units}
       />
       <Divider />
@@ -215,10 +206,11 @@ function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
 }
 
 export function StrideScreen({ navigation }: StrideScreenProps): ReactElement | null {
-  const stride = useAppSelector(selectActiveStride);
+  const activeStride = useAppSelector(selectActiveStride);
+  const stride = useLastPresentValue(activeStride);
   const outcome = useAppSelector(selectFinishedStride)?.state;
   const isFocused = useIsFocused();
-  const isFinished = stride === null;
+  const isFinished = activeStride === null;
 
   // Navigation follows the store, because the watch or a sign-out can also finish the stride.
   useEffect(() => {

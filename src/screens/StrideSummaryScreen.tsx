@@ -14,7 +14,7 @@ import { useLocationNotices } from '../hooks/useLocationNotices';
 import { useSharingSummary } from '../hooks/useSharingSummary';
 import type { RootScreenProps } from '../navigation/types';
 import { selectProfile } from '../store/profile/selectors';
-import { selectToday } from '../store/steps/selectors';
+import { selectAreStepsUnavailable, selectToday } from '../store/steps/selectors';
 import { selectFinishedStride, selectStridePoints } from '../store/stride/selectors';
 import { radius, spacing } from '../theme';
 
@@ -24,6 +24,7 @@ export function StrideSummaryScreen({
   const stride = useAppSelector(selectFinishedStride);
   const points = useAppSelector(selectStridePoints);
   const today = useAppSelector(selectToday);
+  const areStepsUnavailable = useAppSelector(selectAreStepsUnavailable);
   const { units } = useAppSelector(selectProfile);
   const notices = useLocationNotices();
   const sharingSummary = useSharingSummary();
@@ -72,6 +73,7 @@ export function StrideSummaryScreen({
           <StrideStats
             timeStat={{ label: 'time', value: formatElapsedTime(stride.durationMs) }}
             totals={stride}
+            areStepsUnavailable={areStepsUnavailable}
             units={units}
           />
         </View>

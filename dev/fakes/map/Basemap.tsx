@@ -20,11 +20,11 @@ export const BASEMAP_COLORS = {
   },
   dark: {
     land: '#12100F',
-    building: '#171513',
+    building: '#191715',
     park: '#16231A',
     water: '#14242E',
-    street: '#221F1C',
-    avenue: '#302B27',
+    street: '#272320',
+    avenue: '#36302B',
   },
 };
 

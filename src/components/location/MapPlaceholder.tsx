@@ -9,13 +9,15 @@ interface MapPlaceholderProps {
   maxGraphicSize: number;
   /** Receives the side of the largest square that fits above the caption. */
   renderGraphic: (size: number) => ReactNode;
+  title?: string;
   caption: string;
 }
 
-/** The backdrop of a `MapLayout` that has no map: a graphic above one sentence. */
+/** The backdrop of a `MapLayout` that has no map: a graphic above a short text. */
 export function MapPlaceholder({
   maxGraphicSize,
   renderGraphic,
+  title,
   caption,
 }: MapPlaceholderProps): ReactElement {
   const { topInset, bottomInset } = useMapInsets();
@@ -27,6 +29,11 @@ export function MapPlaceholder({
         {renderGraphic(size ? Math.min(size.width, size.height) : maxGraphicSize)}
       </View>
       <View style={styles.gap} />
+      {title !== undefined && (
+        <Text variant="heading" align="center" maxFontSizeMultiplier={1.3} style={styles.title}>
+          {title}
+        </Text>
+      )}
       <Text variant="callout" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
         {caption}
       </Text>
@@ -42,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   graphicArea: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  title: { marginBottom: spacing.xs, paddingHorizontal: spacing.lg },
   gap: { height: spacing.xl, flexShrink: 1.6 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PartnerLocationState } from '../../domain/partnerLocation';
-import { Avatar, Row, Text } from '../ui';
+import { Avatar, Row, Text, useIsCompact } from '../ui';
 import { LocationBadge } from './LocationBadge';
 
 interface PartnerLocationHeaderProps {
@@ -17,12 +17,13 @@ export function PartnerLocationHeader({
   subtitle,
   state,
 }: PartnerLocationHeaderProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <Row>
       <Avatar name={name} tone="partner" size={48} />
       <Row isSpread gap="sm" style={styles.body}>
         <View style={styles.text}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={isCompact ? 'label' : 'heading'} weight="bold">
             {title}
           </Text>
           {subtitle !== null && (

@@ -12,6 +12,7 @@ interface PartnerLocationContext {
 
 export interface PartnerLocationText {
   title: string;
+  /** A sentence under the map, or the heading that replaces the map. */
   message: string;
 }
 
@@ -37,12 +38,12 @@ export function describePartnerLocation(
     case 'approximate':
       return {
         title: liveTitle,
-        message: `Somewhere in this area. ${name} chose to share within about ${AREA_SIZE_LABELS[units]}, ${scope}.`,
+        message: `Somewhere in this area. They chose to share within about ${AREA_SIZE_LABELS[units]}, ${scope}.`,
       };
     case 'precise':
       return {
         title: liveTitle,
-        message: `${isStride ? 'Walking now. ' : ''}${name} chose to share an exact position, ${scope}.`,
+        message: `${isStride ? 'Walking now. ' : ''}They chose to share an exact position, ${scope}.`,
       };
     case 'paused':
       return {
@@ -60,15 +61,15 @@ export function describePartnerLocation(
         message: `Arrived at ${formatTime(eventTime)}${areaSuffix}.`,
       };
     case 'unavailable':
-      return { title: name, message: 'Sharing is on, but their phone has no location.' };
+      return { title: name, message: 'Sharing is on, but their phone has no location' };
     case 'revoked':
-      return { title: name, message: 'Location sharing was turned off.' };
+      return { title: name, message: 'Location sharing was turned off' };
     case 'ended':
-      return { title: name, message: 'The walk has ended.' };
+      return { title: name, message: 'The walk has ended' };
     case 'notSharing':
       return {
         title: name,
-        message: 'No location is being shared. A map appears here when they choose to share one.',
+        message: isViewerOffline ? 'No location to show' : 'No location is being shared',
       };
   }
 }

@@ -15,9 +15,13 @@ const STATE_STYLES: Partial<
   arrived: { symbol: 'flag', tone: 'arrived' },
 };
 
-function createMarker(symbol: MarkerSymbol, coordinates: Coordinates, tone: ToneName): MapMarker {
-  // Marker glyphs are white in both schemes, so they need the light palette's dark fills.
-  return { id: symbol, symbol, coordinates, color: lightTheme.tones[tone].text };
+/** Marker glyphs are white, so the dark palette's pale tones would hide them. */
+function getMarkerColor(tone: ToneName, { isDark }: Theme): string {
+  return lightTheme.tones[tone][isDark ? 'graphic' : 'text'];
+}
+
+function createMarker(symbol: MarkerSymbol, coordinates: Coordinates, color: string): MapMarker {
+  return { id: symbol, symbol, coordinates, color };
 }
 
 function createAccuracyCircle(center: Coordinates, radiusM: number, color: string): MapCircle {
@@ -29,16 +33,17 @@ function createAccuracyCircle(center: Coordinates, radiusM: number, color: strin
 export function createRouteOverlays(
   points: readonly RoutePoint[],
   currentFix: LocationFix | null,
-  { tones }: Theme,
+  theme: Theme,
 ): MapOverlays {
-  const color = tones.self.graphic;
+  const color = theme.tones.self.graphic;
+  const markerColor = getMarkerColor('self', theme);
   const [firstPoint, lastPoint] = [points.at(0), points.at(-1)];
   const markers =
-    firstPoint && points.length > 1 ? [createMarker('start', firstPoint, 'self')] : [];
+    firstPoint && points.length > 1 ? [createMarker('start', firstPoint, markerColor)] : [];
   if (currentFix) {
-    markers.push(createMarker('position', currentFix, 'self'));
+    markers.push(createMarker('position', currentFix, markerColor));
   } else if (lastPoint) {
-    markers.push(createMarker('flag', lastPoint, 'self'));
+    markers.push(createMarker('flag', lastPoint, markerColor));
   }
   return {
     markers,
@@ -54,14 +59,14 @@ export function createRouteOverlays(
 /** An approximate point is the center of a grid cell, so it never gets a marker. */
 export function createPartnerOverlays(
   { state, point, liveRoutePoints }: PartnerLocation,
-  { tones }: Theme,
+  theme: Theme,
 ): MapOverlays {
   if (!point) return { markers: [], circles: [], polylines: [] };
 
   const { symbol, tone } = STATE_STYLES[state] ?? { symbol: 'position', tone: 'partner' };
-  const color = tones[tone].graphic;
+  const color = theme.tones[tone].graphic;
   const circle = createAccuracyCircle(point, point.accuracyM, color);
-  const routeColor = state === 'stale' ? color : tones.partner.graphic;
+  const routeColor = state === 'stale' ? color : theme.tones.partner.graphic;
   const polylines =
     liveRoutePoints.length > 1
       ? [{ id: 'liveRoute', coordinates: liveRoutePoints, color: routeColor }]
@@ -69,5 +74,9 @@ export function createPartnerOverlays(
 
   return point.level === 'approximate'
     ? { markers: [], circles: [{ ...circle, id: 'area', strokeColor: color }], polylines }
-    : { markers: [createMarker(symbol, point, tone)], circles: [circle], polylines };
+    : {
+        markers: [createMarker(symbol, point, getMarkerColor(tone, theme))],
+        circles: [circle],
+        polylines,
+      };
 }

@@ -59,13 +59,6 @@ export const STRIDE_PROMPTS = {
   inactive: { icon: 'help-circle-outline', tone: 'paused', title: 'Still walking?' },
 } satisfies Record<string, Omit<NoticeContent, 'message'>>;
 
-export const BATTERY_NOTICE: NoticeContent = {
-  icon: 'battery-half',
-  title: 'Keep your walk running',
-  message:
-    'Some phones stop apps to save power. In Settings, set Alongside’s battery use to Unrestricted.',
-};
-
 export function createPendingDowngradeNotice(partnerName: string): NoticeContent {
   return {
     icon: 'cloud-offline-outline',
@@ -80,7 +73,7 @@ export function createArrivalNotice(partnerName: string): NoticeContent {
     icon: 'flag',
     tone: 'arrived',
     title: `${partnerName} can see that you arrived`,
-    message: 'Your last location stays visible for up to an hour.',
+    message: 'That location shows for up to an hour.',
   };
 }
 

@@ -19,7 +19,7 @@ const FEATURES: Feature[] = [
   {
     icon: 'shield-checkmark',
     tone: 'partner',
-    title: 'Sharing stays off',
+    title: 'Private to you',
     description: 'Your route stays on this phone.',
   },
 ];

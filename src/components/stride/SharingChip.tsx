@@ -4,7 +4,6 @@ import type { SharingStatus } from '../../domain/sharing';
 import { MapButton, type MapButtonProps } from '../location/MapButton';
 import { isLocationUpgradePending } from '../sharing/describeSharing';
 import { LEVEL_APPEARANCES, PENDING_UPGRADE_LABEL } from '../sharing/sharingLevels';
-import { useIsCompact } from '../ui';
 
 export interface SharingChipProps {
   status: SharingStatus;
@@ -22,7 +21,9 @@ function getLevelAppearance({
   if (mode === 'off') return { label: 'Sharing: Off', icon };
   if (isPaused) return { label: `Paused: ${levelLabel}`, icon: 'pause', tone: 'paused' };
   const label = `${mode === 'continuous' ? 'Continuous' : 'Sharing'}: ${levelLabel}`;
-  return failure ? { label, icon: 'warning', tone: 'warning' } : { label, icon, tone };
+  if (failure) return { label, icon: 'warning', tone: 'warning' };
+  // The continuous label leaves no room for an icon.
+  return mode === 'continuous' ? { label, tone } : { label, icon, tone };
 }
 
 function getButtonProps({
@@ -45,16 +46,7 @@ function getButtonProps({
 }
 
 export function SharingChip(props: SharingChipProps): ReactElement {
-  const { icon, ...buttonProps } = getButtonProps(props);
-  const isCompact = useIsCompact();
-  return (
-    <MapButton
-      {...buttonProps}
-      icon={isCompact ? undefined : icon}
-      haptic="selection"
-      style={styles.chip}
-    />
-  );
+  return <MapButton {...getButtonProps(props)} haptic="selection" style={styles.chip} />;
 }
 
 const styles = StyleSheet.create({

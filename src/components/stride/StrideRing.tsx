@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { formatPercent } from '../../domain/formatNumbers';
-import type { TextVariant } from '../../theme';
 import { MapPlaceholder } from '../location/MapPlaceholder';
 import { Badge, ProgressRings, Text } from '../ui';
 
@@ -9,16 +8,38 @@ interface StrideRingProps {
   goalProgress: number | null;
   isPaused: boolean;
   caption: string;
-  renderTime: (variant: TextVariant) => ReactNode;
+  /** Must render a `RingTime`. */
+  renderTime: (ringSize: number) => ReactNode;
+}
+
+interface RingTimeProps {
+  ringSize: number;
+  elapsedTime: string;
 }
 
 const MAX_RING_SIZE = 272;
 const MIN_RING_SIZE = 140;
+const MIN_RING_SIZE_FOR_FULL_LABEL = 200;
 
-/** Returns the largest variant at which "1:00:00" fits inside the ring. */
-function getTimeVariant(ringSize: number): TextVariant {
-  if (ringSize >= 256) return 'hero';
-  return ringSize >= 190 ? 'display' : 'title';
+export function RingTime({ ringSize, elapsedTime }: RingTimeProps): ReactElement {
+  const hasHours = elapsedTime.length > 'mm:ss'.length;
+  const fontSize = ringSize * (hasHours ? 0.165 : 0.21);
+  return (
+    <Text
+      role="timer"
+      variant="display"
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize * 1.2 }}
+    >
+      {elapsedTime}
+    </Text>
+  );
+}
+
+function formatRingLabel(goalProgress: number | null, ringSize: number): string {
+  if (goalProgress === null) return 'walking time';
+  const goalName = ringSize < MIN_RING_SIZE_FOR_FULL_LABEL ? 'goal' : 'today’s goal';
+  return `${formatPercent(goalProgress)} of ${goalName}`;
 }
 
 export function StrideRing({
@@ -28,15 +49,15 @@ export function StrideRing({
   renderTime,
 }: StrideRingProps): ReactElement {
   function renderRing(size: number): ReactNode {
-    if (size < MIN_RING_SIZE) return renderTime('title');
-    const variant = getTimeVariant(size);
+    if (size < MIN_RING_SIZE) return renderTime(MIN_RING_SIZE);
     return (
       <ProgressRings size={size} strokeWidth={size * 0.066} selfProgress={goalProgress ?? 0}>
-        {renderTime(variant)}
-        {isPaused && <Badge label="Paused" icon="pause" tone="paused" />}
-        {!isPaused && goalProgress !== null && (
+        {renderTime(size)}
+        {isPaused ? (
+          <Badge label="Paused" icon="pause" tone="paused" />
+        ) : (
           <Text variant="callout" color="textSecondary" maxFontSizeMultiplier={1.15}>
-            {formatPercent(goalProgress)} of {variant === 'title' ? 'goal' : 'today’s goal'}
+            {formatRingLabel(goalProgress, size)}
           </Text>
         )}
       </ProgressRings>

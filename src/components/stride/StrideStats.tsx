@@ -11,14 +11,24 @@ interface StrideStatsProps {
   /** Left out where the time is shown elsewhere on the screen. */
   timeStat?: Stat;
   totals: { steps: number; distanceM: number; isDistanceEstimated?: boolean };
+  /** True when no step source reports, so that a count of 0 means unknown. */
+  areStepsUnavailable?: boolean;
   units: Units;
   size?: 'regular' | 'large';
 }
 
-export function StrideStats({ timeStat, totals, units, size }: StrideStatsProps): ReactElement {
+export function StrideStats({
+  timeStat,
+  totals,
+  areStepsUnavailable = false,
+  units,
+  size,
+}: StrideStatsProps): ReactElement {
   const unit = getDistanceUnit(units);
   const stats: Stat[] = [
-    { label: 'steps', value: formatNumber(totals.steps) },
+    areStepsUnavailable && totals.steps === 0
+      ? { label: 'no step data', value: '–' }
+      : { label: 'steps', value: formatNumber(totals.steps) },
     {
       label: totals.isDistanceEstimated ? `${unit}, estimated` : unit,
       value: formatDistanceValue(totals.distanceM, units),
