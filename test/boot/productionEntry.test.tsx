@@ -1,12 +1,12 @@
-import { captureException } from '@sentry/react-native';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, Linking, Platform, View } from 'react-native';
 import { widgetResources } from '../../src/widgets/widgetResources';
 import { installNativeModules } from './installNativeModules';
 
+const mockCaptureException = jest.fn();
 jest.mock('@sentry/react-native', () => ({
   ...jest.requireActual('@sentry/react-native'),
-  captureException: jest.fn(),
+  captureException: mockCaptureException,
 }));
 jest.mock(
   'react-native-safe-area-context',
@@ -49,7 +49,7 @@ describe(`the production entry on ${Platform.OS}`, () => {
     renderApp();
 
     expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
-    expect(captureException).not.toHaveBeenCalled();
+    expect(mockCaptureException).not.toHaveBeenCalled();
   });
 
   it('opens Welcome for a widget tap before onboarding', async () => {
