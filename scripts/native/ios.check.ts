@@ -109,6 +109,10 @@ describe('the iOS project', () => {
     ]);
   });
 
+  it('starts React Native in the app delegate, which a background launch also runs', () => {
+    assert.match(project.readFile('Alongside/AppDelegate.swift'), /factory\.startReactNative\(/);
+  });
+
   it('registers the alongside URL scheme', () => {
     assert.match(JSON.stringify(infoPlist.CFBundleURLTypes), /"alongside"/);
   });

@@ -36,9 +36,11 @@ export function createPedometerSource(recorder: StepRecorder, clock: Clock): Ste
   return {
     getPermission,
     requestPermission: () => resolvePermission(Pedometer.requestPermissionsAsync),
-    async readSteps(startTime, endTime) {
+    async readSteps(startTime, requestedEndTime) {
+      const time = clock.getTime();
+      const endTime = Math.min(requestedEndTime, time);
       // A range that starts before the retained history gives a partial count without an error.
-      const retainedSince = clock.getTime() - recorder.retentionDayCount * millisecondsInDay;
+      const retainedSince = time - recorder.retentionDayCount * millisecondsInDay;
       if (endTime <= startTime || startTime < retainedSince) return null;
       // On iOS, a query without permission raises the system dialog.
       if ((await getPermission()) !== 'granted') return null;

@@ -111,6 +111,12 @@ describe('Play services recording', () => {
     expect(recording.startRecording).toHaveBeenCalledTimes(2);
   });
 
+  it('queries an unfinished day only up to the current time', async () => {
+    await createAndroidSources(clock).pedometer.readSteps(NOW - 1000, NOW + millisecondsInDay);
+
+    expect(recording.readStepDeltas).toHaveBeenCalledWith(NOW - 1000, NOW);
+  });
+
   it('is unavailable without Play services', async () => {
     recording.isAvailable.mockResolvedValue(false);
 
