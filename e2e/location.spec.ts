@@ -15,7 +15,6 @@ import {
   enableLiveRoute,
   findLevelOption,
   findSwitch,
-  openPartnerLive,
   openSharingSettings,
   simulateMovement,
   startSharedStride,

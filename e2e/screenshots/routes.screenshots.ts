@@ -46,3 +46,14 @@ test('route with unreadable points', async ({ environment }) => {
   await expect(phone.findText(/couldn’t be read/)).toBeVisible();
   await captureScreenshots(phone, 'route-detail-unreadable');
 });
+
+test('Routes when storage fails', async ({ environment }) => {
+  const phone = await environment.createOnboardedPhone();
+  await phone.page.evaluate(() => {
+    devPhone.services.storage.getAllKeys = () => Promise.reject(new Error('disk I/O error'));
+  });
+  await phone.tapTab('Routes');
+  await expect(phone.findButton('Try again')).toBeVisible();
+  await captureScreenshots(phone, 'routes-error');
+  expect(phone.errors.splice(0)).toEqual([expect.stringContaining('disk I/O error')]);
+});

@@ -15,7 +15,7 @@ import { StrideControls } from '../components/stride/StrideControls';
 import { RingTime, StrideRing } from '../components/stride/StrideRing';
 import { StrideStats } from '../components/stride/StrideStats';
 import { StrideTopBar } from '../components/stride/StrideTopBar';
-import { Button, Divider, StatValue, SwitchRow, Text, type Stat } from '../components/ui';
+import { Button, Divider, StatValue, SwitchRow, type Stat } from '../components/ui';
 import type { SharingLevel } from '../domain/sharing';
 import type { Stride } from '../domain/stride';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
