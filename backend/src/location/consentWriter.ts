@@ -4,25 +4,9 @@ import type { AppContext } from '../AppContext.js';
 import { emitEvent } from '../realtime/events.js';
 import type { Consent } from './consent.js';
 import { saveConsent } from './consentQueries.js';
+import { createLocationEvent } from './events.js';
 import { deleteLocation, findLocation, saveLocation } from './locationQueries.js';
 import { incrementVersion, restrictLocation } from './transitions.js';
-
-/** Makes every process update the walker's live route and the partner's socket. */
-export async function emitLocationEvent(client: ClientBase, consent: Consent): Promise<void> {
-  if (consent.partnerId) {
-    await emitEvent(client, {
-      type: 'location',
-      walkerId: consent.userId,
-      recipientId: consent.partnerId,
-      hasLiveRoute: consent.stride?.liveRoute ?? false,
-    });
-  }
-}
-
-/** Makes the user's own phone reload consent after a change that it did not request. */
-export function emitConsentChanged(client: ClientBase, userId: string): Promise<void> {
-  return emitEvent(client, { type: 'changed', resource: 'consent', recipientId: userId });
-}
 
 /** Saves `next`, and deletes or snaps the stored point if `next` no longer covers it. */
 export async function replaceConsent(
@@ -41,8 +25,10 @@ export async function replaceConsent(
     await saveLocation(client, settings.locationKey, next.userId, remainingLocation);
   }
 
-  if (!isDeepStrictEqual({ ...next, version: previous.version }, previous)) {
-    await emitLocationEvent(client, next);
+  // An event without a change would tell the partner that a request was made.
+  const hasChanged = !isDeepStrictEqual({ ...next, version: previous.version }, previous);
+  if (hasChanged && next.partnerId) {
+    await emitEvent(client, createLocationEvent(next, next.partnerId));
   }
 }
 

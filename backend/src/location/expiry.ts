@@ -11,7 +11,8 @@ import {
   listUserIdsWithExpiredConsent,
   lockConsent,
 } from './consentQueries.js';
-import { emitConsentChanged, replaceConsent, writeConsent } from './consentWriter.js';
+import { replaceConsent, writeConsent } from './consentWriter.js';
+import { emitConsentChanged } from './events.js';
 import { DOWNGRADE_ID_TTL_MS, FINAL_STATE_TTL_MS, POINT_TTL_MS } from './limits.js';
 import { deleteLocationsRecordedBefore } from './locationQueries.js';
 import { applyTimeExpiry, limitToFreeTier } from './transitions.js';

@@ -2,7 +2,8 @@ import type { ClientBase } from 'pg';
 import type { AppContext } from '../AppContext.js';
 import { getGrant } from './consent.js';
 import { lockConsent } from './consentQueries.js';
-import { emitConsentChanged, writeConsent } from './consentWriter.js';
+import { writeConsent } from './consentWriter.js';
+import { emitConsentChanged } from './events.js';
 import { applyRevoke, applyTimeExpiry, clearConsent } from './transitions.js';
 
 /** Revokes location in the transaction that ends a session. */

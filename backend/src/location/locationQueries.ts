@@ -1,8 +1,10 @@
 import type { ClientBase } from 'pg';
 import { type Database, defineQuery } from '../database/query.js';
+import { EVENT_CHANNEL } from '../realtime/events.js';
 import type { Consent, LatestLocation } from './consent.js';
 import { CONSENT_COLUMNS, type ConsentRow, mapConsentRow } from './consentQueries.js';
 import { decryptPoint, encryptPoint } from './encryption.js';
+import type { LocationEvent } from './events.js';
 
 interface LocationRow extends Omit<LatestLocation, 'point'> {
   encryptedPoint: Buffer | null;
@@ -30,14 +32,22 @@ const selectPartnerSnapshot = defineQuery<ConsentRow & (LocationRow | { recorded
    WHERE partner_id = $1`,
 );
 
-const upsertLocation = defineQuery(
-  'upsertLocation',
-  `INSERT INTO latest_locations
-     (user_id, encrypted_point, recorded_at, consent_version, sequence, next_publish_at)
-   VALUES ($1, $2, $3, $4, $5, $6)
-   ON CONFLICT (user_id) DO UPDATE
-   SET encrypted_point = $2, recorded_at = $3, consent_version = $4, sequence = $5,
-       next_publish_at = $6`,
+const UPSERT_LOCATION = `
+  INSERT INTO latest_locations
+    (user_id, encrypted_point, recorded_at, consent_version, sequence, next_publish_at)
+  VALUES ($1, $2, $3, $4, $5, $6)
+  ON CONFLICT (user_id) DO UPDATE
+  SET encrypted_point = $2, recorded_at = $3, consent_version = $4, sequence = $5,
+      next_publish_at = $6`;
+
+const upsertLocation = defineQuery('upsertLocation', UPSERT_LOCATION);
+
+// Commits that send a NOTIFY run one at a time across the database server, WAL flush included.
+// A publish skips that flush, since a crash empties latest_locations in any case.
+const upsertPublishedLocation = defineQuery(
+  'upsertPublishedLocation',
+  `WITH upserted AS (${UPSERT_LOCATION})
+   SELECT pg_notify('${EVENT_CHANNEL}', $7), set_config('synchronous_commit', 'off', true)`,
 );
 
 const deleteLocationRow = defineQuery(
@@ -87,20 +97,38 @@ export async function findPartnerSnapshot(
   };
 }
 
-export async function saveLocation(
-  client: ClientBase,
-  key: Buffer,
-  userId: string,
-  location: LatestLocation,
-): Promise<void> {
-  await upsertLocation(client, [
+function createUpsertValues(key: Buffer, userId: string, location: LatestLocation): unknown[] {
+  return [
     userId,
     location.point && encryptPoint(key, userId, location.point),
     location.recordedAt,
     location.consentVersion,
     location.sequence,
     location.nextPublishAt,
-  ]);
+  ];
+}
+
+export async function saveLocation(
+  client: ClientBase,
+  key: Buffer,
+  userId: string,
+  location: LatestLocation,
+): Promise<void> {
+  await upsertLocation(client, createUpsertValues(key, userId, location));
+}
+
+/**
+ * Saves the walker's `location` and emits `event` in one round trip. The transaction then commits
+ * asynchronously, so it must contain no consent downgrade.
+ */
+export async function savePublishedLocation(
+  client: ClientBase,
+  key: Buffer,
+  location: LatestLocation,
+  event: LocationEvent,
+): Promise<void> {
+  const values = createUpsertValues(key, event.walkerId, location);
+  await upsertPublishedLocation(client, [...values, JSON.stringify(event)]);
 }
 
 export async function deleteLocation(client: ClientBase, userId: string): Promise<void> {

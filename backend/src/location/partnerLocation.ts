@@ -1,5 +1,5 @@
 import type { AppContext } from '../AppContext.js';
-import type { RealtimeEvent } from '../realtime/events.js';
+import type { LocationEvent } from './events.js';
 import { commitDueExpiry, findDueExpiry } from './expiry.js';
 import { findPartnerSnapshot, type SharingSnapshot } from './locationQueries.js';
 import type { PartnerLocation } from './schemas.js';
@@ -45,7 +45,7 @@ export async function getPartnerLocation(
 /** Runs in every process, because any of them may serve the partner's next read of the route. */
 export async function handleLocationEvent(
   context: AppContext,
-  { walkerId, recipientId, hasLiveRoute }: Extract<RealtimeEvent, { type: 'location' }>,
+  { walkerId, recipientId, hasLiveRoute }: LocationEvent,
 ): Promise<void> {
   const { liveRouteRelay, sockets } = context;
   if (!hasLiveRoute) {

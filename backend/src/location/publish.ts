@@ -3,9 +3,9 @@ import { ApiError } from '../http/ApiError.js';
 import { getGrant, getOpenStride } from './consent.js';
 import { saveConsent } from './consentQueries.js';
 import { assertCurrentVersion } from './consentService.js';
-import { emitConsentChanged, emitLocationEvent } from './consentWriter.js';
+import { createLocationEvent, emitConsentChanged } from './events.js';
 import { runConsentTransaction } from './expiry.js';
-import { findLocation, saveLocation } from './locationQueries.js';
+import { findLocation, savePublishedLocation } from './locationQueries.js';
 import { createLocation, decidePublish, freezePoint } from './publishRules.js';
 import type { LocationUpdate } from './schemas.js';
 
@@ -19,8 +19,8 @@ export function publishLocation(
   return runConsentTransaction(context, userId, async ({ client, consent, now }) => {
     assertCurrentVersion(consent, update.consentVersion);
     const openConsent = { ...consent, stride: getOpenStride(consent) };
-    const grant = consent.pairingId === null ? null : getGrant(openConsent);
-    if (!grant) {
+    const grant = getGrant(openConsent);
+    if (!grant || !consent.partnerId) {
       throw new ApiError(403, 'not_sharing', 'Neither a stride nor continuous sharing is on');
     }
 
@@ -51,7 +51,7 @@ export function publishLocation(
       await saveConsent(client, openConsent);
       await emitConsentChanged(client, userId);
     }
-    await saveLocation(client, locationKey, userId, decision.location);
-    await emitLocationEvent(client, openConsent);
+    const event = createLocationEvent(openConsent, consent.partnerId);
+    await savePublishedLocation(client, locationKey, decision.location, event);
   });
 }

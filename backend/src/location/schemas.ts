@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../http/schemas.js';
+import { createIntegerSchema, idSchema, instantSchema } from '../http/schemas.js';
 
+const MAX_INT32 = 2 ** 31 - 1;
 const MAX_ACCURACY_M = 100_000;
 const MAX_AGE_MS = 10 * 365 * 24 * 60 * 60_000;
 
-const ageMsSchema = z.int().min(0).max(MAX_AGE_MS);
-const counterSchema = z.int32().min(0);
+const ageMsSchema = createIntegerSchema(0, MAX_AGE_MS);
+const counterSchema = createIntegerSchema(0, MAX_INT32);
 
 export const sharingLevelSchema = z
   .enum(['off', 'approximate', 'precise'])
