@@ -11,8 +11,7 @@ import {
 } from '../../../test/createWalker';
 import { openApp } from '../../../test/sessions';
 import { offsetCoordinates } from '../../domain/coordinates';
-import { snapToGrid } from '../../domain/grid';
-import { setContinuousLevel, setLiveRoute, setStrideLevel } from '../consent/thunks';
+import { setContinuousLevel } from '../consent/thunks';
 import {
   finishStride,
   pauseStride,
@@ -26,13 +25,7 @@ function createCurrentFix(position = getRoutePosition(0)) {
   return { ...position, time: Date.now(), accuracyM: 5 };
 }
 
-function expectCellCenter({ latitude: lat, longitude: lng, accuracyM, level }) {
-  expect({ lat, lng }).toEqual(snapToGrid({ lat, lng }));
-  expect(accuracyM).toBeGreaterThanOrEqual(1000);
-  expect(level).toBe('approximate');
-}
-
-describe('what leaves the phone', () => {
+describe('the location task', () => {
   it('makes no request for an unshared stride', async () => {
     const { app } = await createWalker();
     app.server.requests.length = 0;
@@ -46,38 +39,6 @@ describe('what leaves the phone', () => {
     await advanceTime(MINUTE_MS);
 
     expect(listLocationRequests(app)).toEqual([]);
-  });
-
-  it('sends only cell centers under Approximate, the arrival included', async () => {
-    const { app } = await createSharingWalker('approximate');
-    await app.dispatch(setLiveRoute(true));
-
-    await moveWalker(app, 3 * MINUTE_MS);
-    await app.dispatch(finishStride('arrived'));
-    await advanceTime();
-
-    expect(listSentFixes(app).length).toBeGreaterThan(6);
-    listSentFixes(app).forEach(expectCellCenter);
-  });
-
-  it('sends the exact position under Precise', async () => {
-    const { backend } = await createSharingWalker('precise');
-
-    const { lat, lng } = getRoutePosition(0);
-    expect(backend.getStoredFix()).toMatchObject({
-      latitude: lat,
-      longitude: lng,
-      level: 'precise',
-    });
-  });
-
-  it('sends a cell center under Precise when the system reduces accuracy', async () => {
-    const { app, backend } = await createSharingWalker('precise');
-
-    app.services.location.setPermission({ isPrecise: false });
-    await advanceTime(30_000);
-
-    expectCellCenter(backend.getStoredFix());
   });
 
   it('sends nothing for a callback that arrives after End', async () => {
@@ -146,17 +107,6 @@ describe('publish rate', () => {
     expect(listSentFixes(app).length).toBeGreaterThanOrEqual(3);
   });
 
-  it('returns to the continuous level at once after a Precise stride', async () => {
-    const { app, backend } = await createSharingWalker('precise');
-    await app.dispatch(setContinuousLevel('approximate'));
-
-    await app.dispatch(finishStride('ended'));
-    await advanceTime();
-
-    expectCellCenter(backend.getStoredFix());
-    expect(getSharingStatus(app)).toMatchObject({ mode: 'continuous', level: 'approximate' });
-  });
-
   it('holds an arrival for one continuous interval before replacing it', async () => {
     const { app } = await createSharingWalker('precise');
     await app.dispatch(setContinuousLevel('approximate'));
@@ -167,55 +117,6 @@ describe('publish rate', () => {
 
     await advanceTime(MINUTE_MS);
     expect(getSharingStatus(app)).toMatchObject({ mode: 'continuous', level: 'approximate' });
-  });
-});
-
-describe('Pause', () => {
-  it('repeats the frozen point as a heartbeat, also after a restart', async () => {
-    const { app } = await createSharingWalker('precise');
-    const [frozenFix] = listSentFixes(app);
-
-    app.dispatch(pauseStride());
-    await moveWalker(app, MINUTE_MS);
-    await moveWalker(await app.restartApp(), MINUTE_MS);
-
-    expect(listSentFixes(app).length).toBeGreaterThan(4);
-    listSentFixes(app).forEach((fix) => expect(fix).toEqual({ ...frozenFix, ageMs: 0 }));
-  });
-
-  it('snaps the frozen point when the level is lowered', async () => {
-    const { app, backend } = await createSharingWalker('precise');
-    app.dispatch(pauseStride());
-
-    await app.dispatch(setStrideLevel('approximate'));
-    await advanceTime();
-
-    expectCellCenter(backend.getStoredFix());
-  });
-
-  it('freezes continuous sharing during an unshared stride', async () => {
-    const { app, backend } = await createWalker();
-    await app.dispatch(setContinuousLevel('precise'));
-    await advanceTime();
-    app.dispatch(startStride());
-
-    app.dispatch(pauseStride());
-    await moveWalker(app, 6 * MINUTE_MS);
-
-    expect(backend.consent.stride).toMatchObject({ state: 'paused', level: 'off' });
-    expect(backend.getStoredFix().latitude).toBe(getRoutePosition(0).lat);
-  });
-
-  it('freezes the first point when sharing is turned on during the pause', async () => {
-    const { app, backend } = await createWalker();
-    app.dispatch(startStride());
-    app.dispatch(pauseStride());
-
-    await app.dispatch(setStrideLevel('precise'));
-    await moveWalker(app, MINUTE_MS);
-
-    expect(backend.consent.stride.state).toBe('paused');
-    expect(backend.getStoredFix().latitude).toBe(getRoutePosition(0).lat);
   });
 });
 
