@@ -20,3 +20,11 @@ export function normalizeCode(text: string): string {
     .replace(/[^A-Z0-9]/g, '')
     .slice(0, CODE_LENGTH);
 }
+
+/** Returns the code after its field changed to `text`. A pasted code replaces `previousCode`. */
+export function applyCodeEdit(previousCode: string, text: string): string {
+  const appendedCode = text.startsWith(previousCode)
+    ? normalizeCode(text.slice(previousCode.length))
+    : '';
+  return appendedCode.length === CODE_LENGTH ? appendedCode : normalizeCode(text);
+}

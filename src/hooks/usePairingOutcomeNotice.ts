@@ -1,15 +1,14 @@
-import type { PairingPrompt } from '../components/home/PairingPromptCard';
+import type { NoticeContent } from '../components/sharing/NoticeList';
 import { selectPairing, selectPairingOutcome } from '../store/pairing/selectors';
-import type { PairingOutcome } from '../store/pairing/slice';
-import { useAppSelector } from './useAppStore';
+import { pairingOutcomeDismissed, type PairingOutcome } from '../store/pairing/slice';
+import { endPairing } from '../store/pairing/thunks';
+import { useAppDispatch, useAppSelector } from './useAppStore';
 
-type OutcomeNotice = Omit<PairingPrompt, 'action'>;
-
-const OUTCOME_NOTICES: Record<PairingOutcome['reason'] | 'expired', OutcomeNotice> = {
+const OUTCOME_NOTICES: Record<PairingOutcome['reason'] | 'expired', NoticeContent> = {
   expired: {
     icon: 'time-outline',
     title: 'The invite expired',
-    message: 'Invites last 24 hours. You can create a new one.',
+    message: 'You can create a new one any time.',
   },
   declined: {
     icon: 'close-circle-outline',
@@ -24,9 +23,18 @@ const OUTCOME_NOTICES: Record<PairingOutcome['reason'] | 'expired', OutcomeNotic
 };
 
 /** Returns how the last invite or pairing ended, unless the user ended it. */
-export function usePairingOutcomeNotice(): OutcomeNotice | null {
+export function usePairingOutcomeNotice(): NoticeContent | null {
+  const dispatch = useAppDispatch();
   const reason = useAppSelector((state) =>
     selectPairing(state)?.status === 'expired' ? 'expired' : selectPairingOutcome(state)?.reason,
   );
-  return reason ? OUTCOME_NOTICES[reason] : null;
+  if (!reason) return null;
+
+  function dismissNotice(): void {
+    // The server reports an expired invite until it is cancelled.
+    if (reason === 'expired') void dispatch(endPairing());
+    else dispatch(pairingOutcomeDismissed());
+  }
+
+  return { ...OUTCOME_NOTICES[reason], action: { label: 'Got it', onPress: dismissNotice } };
 }

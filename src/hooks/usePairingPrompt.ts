@@ -4,14 +4,12 @@ import type { PairingPrompt } from '../components/home/PairingPromptCard';
 import { selectPairing } from '../store/pairing/selectors';
 import { selectHasSessionExpired } from '../store/session/selectors';
 import { useAppSelector } from './useAppStore';
-import { usePairingOutcomeNotice } from './usePairingOutcomeNotice';
 
 /** Returns what Home and Together show in place of the partner. */
 export function usePairingPrompt(): PairingPrompt {
   const navigation = useNavigation();
   const pairing = useAppSelector(selectPairing);
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
-  const outcomeNotice = usePairingOutcomeNotice();
 
   function openPairing(): void {
     navigation.navigate('Pairing');
@@ -46,7 +44,6 @@ export function usePairingPrompt(): PairingPrompt {
     icon: 'person-add',
     title: 'Better with two',
     message: 'Follow each other’s steps, send a cheer and build a streak together.',
-    ...outcomeNotice,
     action: { label: 'Invite a partner', onPress: openPairing },
   };
 }

@@ -115,7 +115,7 @@ export function GoalsScreen({ navigation }: RootScreenProps<'Goals'>): ReactElem
         {...sharedFieldProps}
         name="weekly"
         label="Weekly goal"
-        hint={isWeeklyDerived ? 'Seven times your daily goal, or type your own.' : undefined}
+        hint={isWeeklyDerived ? 'Follows your daily goal until you edit it.' : undefined}
         rules={{ onChange: () => setIsWeeklyDerived(false) }}
       />
       <DiscardSheet {...discardConfirmation} />

@@ -9,6 +9,7 @@ import {
   recordSteps,
   signIn,
 } from '../../test/sessions';
+import { fetchPairing } from '../store/pairing/thunks';
 import { selectToday } from '../store/steps/selectors';
 
 const CELEBRATION_DURATION_MS = 2_000;
@@ -91,4 +92,18 @@ describe('partner steps', () => {
 
     expect(screen.getByText(STEP_TEXTS)).toHaveTextContent(expectedText);
   });
+});
+
+it('reports a pairing that the partner ended until the notice is dismissed', async () => {
+  const app = await createOnboardedApp();
+  await signIn(app);
+  await pairWithPartner(app);
+  app.server.setResponse('GET /pairings/current', { body: { pairing: null } });
+  await app.dispatch(fetchPairing());
+  await renderScreen(app, 'Tabs');
+  expect(screen.getByText('Your pairing has ended')).toBeVisible();
+
+  await pressControl('Got it');
+
+  expect(screen.queryByText('Your pairing has ended')).toBeNull();
 });

@@ -15,6 +15,7 @@ import { formatDate, formatTime } from '../domain/formatTimes';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useEncouragementSender } from '../hooks/useEncouragementSender';
 import { useLocationNotices } from '../hooks/useLocationNotices';
+import { usePairingOutcomeNotice } from '../hooks/usePairingOutcomeNotice';
 import { usePairingPrompt } from '../hooks/usePairingPrompt';
 import { useRefreshProgress } from '../hooks/useRefreshProgress';
 import { useSharingSummary } from '../hooks/useSharingSummary';
@@ -41,6 +42,7 @@ import { goalCelebrated } from '../store/steps/slice';
 function NoticeSection(): ReactElement {
   const dispatch = useAppDispatch();
   const locationNotices = useLocationNotices();
+  const outcomeNotice = usePairingOutcomeNotice();
   const { stepSource } = useAppSelector(selectProfile);
   const areStepsUnavailable = useAppSelector(selectAreStepsUnavailable);
   const stepPermission = useAppSelector(selectStepPermission);
@@ -50,6 +52,7 @@ function NoticeSection(): ReactElement {
   return (
     <>
       <NoticeList notices={locationNotices} />
+      {outcomeNotice && <Notice {...outcomeNotice} />}
       {areStepsUnavailable && stepSource !== 'none' && (
         <StepsUnavailableNotice
           source={stepSource}

@@ -13,7 +13,7 @@ import { selectIsOnboarded, selectProfile } from '../store/profile/selectors';
 import { chooseStepSource, openStepSettings } from '../store/profile/thunks';
 
 const SOURCE_OPTIONS = [
-  { source: 'health', icon: 'fitness-outline', description: 'Includes steps from your watch' },
+  { source: 'health', icon: 'fitness-outline', description: 'Includes your watch' },
   { source: 'pedometer', icon: 'phone-portrait-outline', description: 'Counts while you carry it' },
 ] as const;
 

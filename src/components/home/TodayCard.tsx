@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DayProgress } from '../../domain/days';
 import { formatCount, formatNumber } from '../../domain/formatNumbers';
@@ -24,8 +25,17 @@ interface TodayCardProps {
 const WALKING_STEPS_PER_MINUTE = 100;
 /** A longer estimate discourages more than it helps. */
 const MAX_ESTIMATE_MINUTES = 90;
-/** `paired` leaves room for the partner card and the sharing line without scrolling. */
-const RING_SIZES = { compact: 192, paired: 228, unpaired: 272 };
+const RING_SIZE_LIMITS = { min: 192, max: 272 };
+/** The height of everything on Home except the rings, the tab bar included. */
+const RESERVED_HEIGHTS = { paired: 535, unpaired: 465 };
+
+/** Returns the largest ring size at which Home fits the screen without scrolling. */
+function useRingSize(isPaired: boolean): number {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const freeHeight = height - top - bottom - RESERVED_HEIGHTS[isPaired ? 'paired' : 'unpaired'];
+  return Math.min(Math.max(freeHeight, RING_SIZE_LIMITS.min), RING_SIZE_LIMITS.max);
+}
 
 function describeRemainingSteps({ steps, goal }: DayProgress): { title: string; detail?: string } {
   if (steps === null) return { title: 'Waiting for steps' };
@@ -66,8 +76,7 @@ export function TodayCard({
   onCelebrationEnd,
 }: TodayCardProps): ReactElement {
   const isCompact = useIsCompact();
-  const regularRingSize = isPaired ? RING_SIZES.paired : RING_SIZES.unpaired;
-  const ringSize = isCompact ? RING_SIZES.compact : regularRingSize;
+  const ringSize = useRingSize(isPaired);
   const remaining = describeRemainingSteps(today);
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useTheme } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
+import { TAB_ROLE } from './TabButton';
 
 interface StrideButtonProps {
   /** The timer reading of the active stride, or null when there is none. */
@@ -18,7 +19,7 @@ export function StrideButton({ elapsedTime, onPress }: StrideButtonProps): React
   const isActive = elapsedTime !== null;
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={isActive ? `Return to your walk, ${elapsedTime}` : undefined}
       haptic="medium"
       onPress={onPress}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { radius, useTheme } from '../../theme';
 import { Icon, Text, Touchable, type IconName } from '../ui';
@@ -13,6 +13,9 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
+/** iOS has no trait for the tab role, so VoiceOver would not announce a control. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabButton({
   label,
   icon,
@@ -25,7 +28,7 @@ export function TabButton({
   const color = isSelected ? tones.self.text : colors.textSecondary;
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} new` : label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

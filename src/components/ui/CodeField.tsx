@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
-import { CODE_LENGTH, normalizeCode } from '../../domain/codes';
+import { applyCodeEdit, CODE_LENGTH } from '../../domain/codes';
 import { radius, spacing, useTheme } from '../../theme';
 import { FieldMessage } from './FieldMessage';
 import { Row } from './Row';
@@ -68,7 +68,7 @@ export function CodeField({
           inputCellLength={CODE_LENGTH}
           maxLength={undefined}
           value={value}
-          onChangeText={(text) => onChange(normalizeCode(text))}
+          onChangeText={(text) => onChange(applyCodeEdit(value, text))}
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -98,5 +98,14 @@ const styles = StyleSheet.create({
   },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   inputContainer: { position: 'absolute', inset: 0, opacity: 0.02 },
-  input: { width: '100%', height: '100%', margin: 0, borderBottomWidth: 0, color: 'transparent' },
+  // Tiny left-aligned text makes any tap put the cursor at the end of the code.
+  input: {
+    fontSize: 1,
+    textAlign: 'left',
+    width: '100%',
+    height: '100%',
+    margin: 0,
+    borderBottomWidth: 0,
+    color: 'transparent',
+  },
 });

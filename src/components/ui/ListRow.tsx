@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing, useTheme, type ToneName } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -20,6 +20,9 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
+/** Below this width, divided by the font scale, `value` moves under the title. */
+const MIN_INLINE_VALUE_WIDTH = 340;
+
 export function ListRow({
   title,
   description,
@@ -31,15 +34,17 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isValueInline = description !== undefined || width / fontScale >= MIN_INLINE_VALUE_WIDTH;
   const content = (
     <>
       {icon ? <IconCircle icon={icon} tone={tone} size={36} /> : leading}
       <RowLabel
         title={title}
-        description={description}
+        description={isValueInline ? description : value}
         tone={tone === 'danger' ? tone : undefined}
       />
-      {value !== undefined && (
+      {value !== undefined && isValueInline && (
         <Text variant="callout" color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>

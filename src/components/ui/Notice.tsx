@@ -41,7 +41,7 @@ export function Notice({
         </Text>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="callout" weight="bold" tone={tone}>
+            <Text variant="callout" weight="bold" tone={tone} style={styles.actionLabel}>
               {action.label}
             </Text>
             <Icon name="chevron-forward" size={14} tone={tone} />
@@ -61,10 +61,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
   },
   body: { flex: 1 },
+  actionLabel: { flexShrink: 1 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
