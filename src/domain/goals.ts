@@ -9,7 +9,7 @@ export interface Goals {
 
 export const DEFAULT_GOALS: Goals = { dailyGoal: 7_000, weeklyGoal: 49_000 };
 
-export const GOAL_LIMITS: Record<GoalKind, { min: number; max: number }> = {
+const GOAL_LIMITS: Record<GoalKind, { min: number; max: number }> = {
   daily: { min: 500, max: 100_000 },
   weekly: { min: 3_500, max: 700_000 },
 };

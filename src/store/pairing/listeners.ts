@@ -1,20 +1,25 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { selectCurrentTime } from '../clock/slice';
 import { appForegrounded, clockTicked, resourceChanged, socketConnected } from '../events';
 import { requestRejected } from '../outbox/slice';
-import type { AppStartListening } from '../types';
+import type { AppStartListening, RootState } from '../types';
 import { selectPairing } from './selectors';
 import { pairingEndRejected } from './slice';
 import { END_PAIRING_KIND, fetchPairing } from './thunks';
 
 const isRefetchEvent = isAnyOf(appForegrounded, socketConnected, pairingEndRejected);
 
+function selectIsRefetchDue(state: RootState): boolean {
+  const expiresAt = selectPairing(state)?.expiresAt ?? Infinity;
+  return state.pairing.isOutdated || selectCurrentTime(state) >= expiresAt;
+}
+
 export function addPairingListeners(startListening: AppStartListening): void {
   startListening({
     predicate: (action, state) =>
       isRefetchEvent(action) ||
       (resourceChanged.match(action) && action.payload === 'pairing') ||
-      (clockTicked.match(action) &&
-        action.payload >= (selectPairing(state)?.expiresAt ?? Infinity)),
+      (clockTicked.match(action) && selectIsRefetchDue(state)),
     effect: (_action, { dispatch }) => dispatch(fetchPairing()),
   });
 

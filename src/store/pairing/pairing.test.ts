@@ -86,6 +86,17 @@ it.each([
   expect(selectPairingOutcome(app.getState())).toEqual({ reason, partnerName: 'Jonah' });
 });
 
+it('repeats a failed fetch of an announced change', async () => {
+  await pairWithPartner(app);
+  app.server.setResponse('GET /pairings/current', 'timeout');
+  await receiveSocketMessage(app, { type: 'changed', resource: 'pairing' });
+  app.server.setResponse('GET /pairings/current', { body: { pairing: null } });
+
+  await advanceTime(10_000);
+
+  expect(selectPairing(app.getState())).toBeNull();
+});
+
 it('stays ended while the server still reports the pairing', async () => {
   await pairWithPartner(app);
   await app.dispatch(endPairing());

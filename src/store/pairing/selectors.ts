@@ -11,10 +11,6 @@ export function selectActivePairingId(state: RootState): string | null {
   return pairing?.status === 'active' ? pairing.id : null;
 }
 
-export function selectIsPairingLoaded(state: RootState): boolean {
-  return state.pairing.isLoaded;
-}
-
 export function selectPairingOutcome(state: RootState): PairingOutcome | null {
   return selectIsSignedIn(state) ? state.pairing.outcome : null;
 }

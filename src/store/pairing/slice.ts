@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { localDataErased, pairingEnded, signedIn } from '../events';
+import { localDataErased, pairingEnded, resourceChanged, signedIn } from '../events';
 import type { SlicePersistence } from '../persistence';
 
 export interface Pairing {
@@ -23,8 +23,8 @@ export interface PairingOutcome {
 
 export interface PairingState {
   current: Pairing | null;
-  /** Whether the server has reported the pairing since sign-in. */
-  isLoaded: boolean;
+  /** No fetch has succeeded since the last sign-in or announced change. */
+  isOutdated: boolean;
   /** The server keeps reporting this pairing until the queued request to end it is delivered. */
   endedPairingId: string | null;
   outcome: PairingOutcome | null;
@@ -32,7 +32,7 @@ export interface PairingState {
 
 const initialState: PairingState = {
   current: null,
-  isLoaded: false,
+  isOutdated: false,
   endedPairingId: null,
   outcome: null,
 };
@@ -43,7 +43,7 @@ const slice = createSlice({
   reducers: {
     pairingReceived(state, { payload: pairing }: PayloadAction<Pairing | null>) {
       const previous = state.current?.id === pairing?.id ? state.current : null;
-      state.isLoaded = true;
+      state.isOutdated = false;
       if (!pairing || pairing.id === state.endedPairingId) {
         state.current = null;
         return;
@@ -69,13 +69,16 @@ const slice = createSlice({
   },
   extraReducers: (builder) => {
     builder
+      .addCase(resourceChanged, (state, action) => {
+        if (action.payload === 'pairing') state.isOutdated = true;
+      })
       .addCase(pairingEnded, (state) => {
         state.current = null;
       })
       .addCase(signedIn, (state, { payload }) =>
         payload.accountId === payload.previousAccountId
-          ? { ...state, isLoaded: false }
-          : initialState,
+          ? { ...state, isOutdated: true }
+          : { ...initialState, isOutdated: true },
       )
       .addCase(localDataErased, () => initialState);
   },

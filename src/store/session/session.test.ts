@@ -13,7 +13,12 @@ import { endPairing } from '../pairing/thunks';
 import { selectProfile } from '../profile/selectors';
 import { saveGoals } from '../profile/thunks';
 import { selectToday } from '../steps/selectors';
-import { selectHasSessionExpired, selectIsSignedIn, selectIsSignOutPending } from './selectors';
+import {
+  selectAccountId,
+  selectHasSessionExpired,
+  selectIsSignedIn,
+  selectIsSignOutPending,
+} from './selectors';
 import { signOut, verifySignIn } from './thunks';
 import { readToken } from './token';
 
@@ -51,6 +56,20 @@ describe('while signed in', () => {
     const bodies = app.server.listRequests('PATCH /account').map((request) => request.body);
 
     expect(bodies).toContainEqual({ dailyGoal: 6_000, weeklyGoal: 42_000 });
+  });
+
+  it("never uses a second account's token for the first after a switch that storage refused", async () => {
+    await advanceTime(1_000);
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    app.services.storage.setFull(true);
+    await app.dispatch(signOut());
+    await signIn(app, { id: 'account-2' });
+
+    app = await app.restartApp();
+    logError.mockRestore();
+
+    expect(selectAccountId(app.getState())).toBe(ACCOUNT.id);
+    expect(await app.dispatch(readToken())).toBeNull();
   });
 
   it('ignores a sign-in link', async () => {

@@ -30,7 +30,7 @@ export function completeSignIn({
   account,
 }: ApiResponse<'POST /auth/verify'>): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    await dispatch(saveToken(token));
+    await dispatch(saveToken({ accountId: account.id, token }));
     dispatch(signedIn({ accountId: account.id, previousAccountId: selectAccountId(getState()) }));
     dispatch(addressReceived(account.email ?? account.phoneNumber));
     dispatch(mergeAccountProfile(account));

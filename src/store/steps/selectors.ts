@@ -103,6 +103,7 @@ export function selectAreStepsUnavailable(state: RootState): boolean {
   if (selectProfile(state).stepSource === 'none') return true;
   if (permission === null) return false;
   if (permission !== 'granted') return true;
+  if (selectToday(state).steps !== null) return false;
   const lastSuccessAt = lastReadAt ?? accountSwitch?.time ?? 0;
   return lastSuccessAt < (recentDays.at(-REREAD_DAY_COUNT)?.startsAt ?? 0);
 }

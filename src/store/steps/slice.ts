@@ -57,6 +57,8 @@ export function findMaxRevision(days: readonly { revision: number }[], minRevisi
 function storeDays(state: StepsState, { payload: days }: PayloadAction<DayRecord[]>): void {
   state.recentDays = days.slice(-MAX_READ_DAY_COUNT);
   state.lastRevision = findMaxRevision(days, state.lastRevision);
+  // Days that were discarded when the clock went back are due again once it reaches them.
+  state.lastReadAt &&= Math.min(state.lastReadAt, days.at(-1)?.endsAt ?? 0);
 }
 
 function resetReadState(state: StepsState): void {

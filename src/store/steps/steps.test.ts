@@ -235,6 +235,18 @@ describe('day boundaries', () => {
     expect(selectShiftedDayEnd(app.getState())).toBe(Date.parse('2027-01-11T00:00+09:00'));
   });
 
+  it('restores discarded days after a clock that was a year slow is corrected', async () => {
+    const app = await createOnboardedApp();
+    await recordSeries(app, Array(20).fill(7_200));
+    app.services.clock.advanceTime(-365 * DAY_MS);
+    await app.dispatch(refreshSteps());
+
+    app.services.clock.advanceTime(365 * DAY_MS);
+    await app.dispatch(refreshSteps());
+
+    expect(selectPersonalStreak(app.getState()).current).toBe(20);
+  });
+
   it('returns to the right day after a clock that was a year fast is corrected', async () => {
     const app = await createOnboardedApp();
     await recordSteps(app, 8_000);

@@ -8,7 +8,7 @@ import type { AppThunk } from '../types';
 import { selectDays } from './selectors';
 import { findMaxRevision, revisionUploaded } from './slice';
 
-export const STEPS_KIND = 'steps';
+const STEPS_KIND = 'steps';
 const MAX_DAYS_PER_UPLOAD = 100;
 const REJECTION_MESSAGE =
   'Some steps couldn’t be saved to your account. They’re still on this phone.';
