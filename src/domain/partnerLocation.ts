@@ -35,7 +35,7 @@ export interface PartnerLocationReport {
   stateAfterExpiry: 'notSharing' | 'unavailable';
 }
 
-export const NOT_SHARING: PartnerLocation = {
+const NOT_SHARING: PartnerLocation = {
   state: 'notSharing',
   mode: null,
   point: null,
