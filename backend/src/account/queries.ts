@@ -53,11 +53,7 @@ const selectUsersForUpdate = defineQuery<{ id: string }>(
   'SELECT id FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
 );
 
-const deleteUser = defineQuery(
-  'deleteUser',
-  `WITH deleted AS (DELETE FROM users WHERE id = $1 RETURNING email, phone_number)
-   DELETE FROM sign_in_codes WHERE address = (SELECT coalesce(email, phone_number) FROM deleted)`,
-);
+const deleteUser = defineQuery('deleteUser', 'DELETE FROM users WHERE id = $1');
 
 function convertToAccount(row: AccountRow | undefined): Account {
   // The account was deleted after the request was authenticated.
@@ -126,7 +122,7 @@ export async function lockRequester(
   }
 }
 
-/** Every other table about the user cascades from this deletion. */
+/** Every table that holds the user's id cascades from this deletion. */
 export async function deleteAccountRows(database: Database, userId: string): Promise<void> {
   await deleteUser(database, [userId]);
 }

@@ -1,12 +1,16 @@
 import type { AppContext } from '../AppContext.js';
+import { deleteSignInCode } from '../auth/queries.js';
 import { endCurrentSession } from '../auth/sessions.js';
 import { runTransaction } from '../database/transaction.js';
 import { cancelPendingPairings, deactivatePairing } from '../pairings/lifecycle.js';
 import { findMembership } from '../pairings/queries.js';
-import { deleteAccountRows, lockRequester } from './queries.js';
+import { deleteAccountRows, getAccount, lockRequester } from './queries.js';
 
 export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
   await runTransaction(context.pool, async (client) => {
+    // A sign-in locks its code before the user, so the same order here prevents a deadlock.
+    const { email, phoneNumber } = await getAccount(client, userId);
+    await deleteSignInCode(client, email ?? phoneNumber ?? '');
     await lockRequester(client, userId, (await findMembership(client, userId))?.partnerId);
     // The pairing may have changed while the locks were awaited.
     const membership = await findMembership(client, userId);

@@ -9,7 +9,8 @@ import {
   shareStride,
   startPreview,
 } from '../support/location.js';
-import { requestEmailCode, signIn } from '../support/signIn.js';
+import { lockTable, waitForBlockedQueries } from '../support/locks.js';
+import { requestEmailCode, signIn, verifyEmailCode } from '../support/signIn.js';
 import { connectSocket } from '../support/socket.js';
 import { createDay, createDays, listDays, START_DATE, uploadDays } from '../support/steps.js';
 import { createPairedUsers, createPendingPairing, createUser } from '../support/users.js';
@@ -111,6 +112,20 @@ it('gives the address a new account at the next sign-in', async () => {
   const { account } = await signIn(server, user.email);
 
   expect(account.id).not.toBe(user.id);
+});
+
+it('refuses a sign-in code that is entered during the deletion', async () => {
+  const user = await createUser(server);
+  const { code } = await requestEmailCode(server, user.email);
+  const releaseLock = await lockTable(server.pool, 'sessions');
+  const deletion = Promise.resolve(deleteAccount(user));
+  await waitForBlockedQueries(server.pool, 1);
+  const verification = Promise.resolve(verifyEmailCode(server, user.email, code));
+  await waitForBlockedQueries(server.pool, 2);
+
+  await Promise.all([releaseLock(), deletion]);
+
+  await expectError(verification, 410, 'code_expired');
 });
 
 it('deletes both accounts when the deletions race with writes by both partners', async () => {
