@@ -125,23 +125,32 @@ test('the level chosen in Settings is shared only after a tap on the next stride
   await expect(partner.findText('Approximate')).toBeVisible();
 });
 
-test('an offline Revoke survives a restart and is delivered on reconnect', async ({
-  environment,
-  backend,
-}) => {
-  const { walker, partner } = await createSharedStride(environment, 'Precise');
-  await walker.setOnline(false);
-  await walker.tapButton('Revoke');
-  await expect(walker.findText(PENDING_NOTICE)).toBeVisible();
-  await walker.restartApp();
-  await expect(walker.findText(PENDING_NOTICE)).toBeVisible();
+const OFFLINE_DOWNGRADES = {
+  Revoke: (phone: Phone) => phone.tapButton('Revoke'),
+  'sign-out': async (phone: Phone) => {
+    await phone.tapButton('Minimize walk');
+    await signOut(phone);
+  },
+};
 
-  await walker.setOnline(true);
+for (const [name, performDowngrade] of Object.entries(OFFLINE_DOWNGRADES)) {
+  test(`an offline ${name} survives a restart and is delivered on reconnect`, async ({
+    environment,
+    backend,
+  }) => {
+    const { walker, partner } = await createSharedStride(environment, 'Precise');
+    await walker.setOnline(false);
+    await performDowngrade(walker);
+    await walker.restartApp();
+    await expect(walker.findText(PENDING_NOTICE)).toBeVisible();
 
-  await expect(partner.findText('Revoked')).toBeVisible();
-  await expect(walker.findText(PENDING_NOTICE)).toBeHidden();
-  expect(await getLocationCounts(backend)).toEqual(NO_LOCATION_DATA);
-});
+    await walker.setOnline(true);
+
+    await expect(partner.findText('Revoked')).toBeVisible();
+    await expect(walker.findText(PENDING_NOTICE)).toBeHidden();
+    expect(await getLocationCounts(backend)).toEqual(NO_LOCATION_DATA);
+  });
+}
 
 test('sharing cannot be turned on offline, and stays off after reconnecting', async ({
   environment,
@@ -238,21 +247,6 @@ test('a restarted app says what the running stride shares', async ({ environment
 
   await expect(walker.findText('Your walk is still going')).toBeVisible();
   await expect(walker.findText('Jonah sees your precise location.')).toBeVisible();
-});
-
-test('an offline sign-out removes the location on reconnect', async ({ environment, backend }) => {
-  const { walker, partner } = await createSharedStride(environment, 'Precise');
-  await walker.setOnline(false);
-  await walker.tapButton('Minimize walk');
-  await signOut(walker);
-  await walker.restartApp();
-  await expect(walker.findText(PENDING_NOTICE)).toBeVisible();
-
-  await walker.setOnline(true);
-
-  await expect(partner.findText('Revoked')).toBeVisible();
-  await expect(walker.findText(PENDING_NOTICE)).toBeHidden();
-  expect(await getLocationCounts(backend)).toEqual(NO_LOCATION_DATA);
 });
 
 test('unpairing mid-stride stops sharing while the stride continues', async ({

@@ -50,7 +50,7 @@ function createStreetRoute(path: string, startedAt: number) {
   return { summary, points };
 }
 
-/** Stores `routeCount` past routes on a phone that has not opened the Routes tab yet. */
+/** Stores `routeCount` past routes on a phone that has neither signed in nor opened Routes. */
 export async function seedRoutes({ page }: Phone, routeCount: number) {
   const entries: [string, string][] = [];
   const storage = { setItem: async (key, value) => void entries.push([key, value]) };

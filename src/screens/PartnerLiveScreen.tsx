@@ -67,7 +67,7 @@ function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactE
             caption={
               location.state === 'unavailable'
                 ? 'The map returns when it has one again.'
-                : 'A map appears here when they choose to share.'
+                : 'A map appears here when they share.'
             }
           />
         )

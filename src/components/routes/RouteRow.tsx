@@ -50,6 +50,7 @@ export const RouteRow = memo(function RouteRow({
   return (
     <Swipeable
       ref={swipeableRef}
+      overshootRight={false}
       rightThreshold={DELETE_ACTION_WIDTH}
       renderRightActions={() => <DeleteAction />}
       onSwipeableOpen={deleteRoute}

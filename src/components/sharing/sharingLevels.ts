@@ -16,6 +16,9 @@ export const LEVEL_APPEARANCES: Record<SharingLevel, LevelAppearance> = {
   precise: LOCATION_BADGES.precise,
 };
 
-export const AREA_SIZE_LABELS: Record<Units, string> = { metric: '1 km', imperial: '0.6 mi' };
+export const AREA_SIZE_LABELS: Record<Units, string> = {
+  metric: '1\u00a0km',
+  imperial: '0.6\u00a0mi',
+};
 
 export const PENDING_UPGRADE_LABEL = 'Turning on…';

@@ -34,6 +34,7 @@ function Control({ label, icon, hint, haptic, palette, onPress }: ControlProps):
         variant={isCompact ? 'callout' : 'label'}
         weight="semibold"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         style={{ color: palette.text }}
       >
         {label}

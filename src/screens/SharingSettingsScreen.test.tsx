@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { createSharingWalker, createWalker } from '../../test/createWalker';
+import { advanceUiTime, pressControl, renderScreen } from '../../test/renderScreen';
+
+async function renderContinuousSheet() {
+  const { app, backend } = await createWalker();
+  await renderScreen(app, 'SharingSettings');
+  await pressControl(/^Continuous sharing/, 'switch');
+  return { app, backend };
+}
+
+it('shares nothing while the continuous sheet is unconfirmed', async () => {
+  const { backend } = await renderContinuousSheet();
+
+  expect(screen.getByText('Share between walks too?')).toBeTruthy();
+  expect(backend.getVisibleLevel()).toBe('off');
+});
+
+it('withdraws a continuous upgrade that is cancelled before its response', async () => {
+  const { app, backend } = await renderContinuousSheet();
+  app.services.transport.http.interceptors.response.use((response) =>
+    response.config.method === 'put'
+      ? new Promise((resolve) => setTimeout(resolve, 2000, response))
+      : response,
+  );
+  await pressControl('Share continuously');
+  expect(backend.getVisibleLevel()).toBe('approximate');
+
+  await pressControl('Not now');
+  await advanceUiTime(5000);
+
+  expect(backend.getVisibleLevel()).toBe('off');
+  expect(screen.getByRole('switch', { name: /^Continuous sharing/ })).not.toBeChecked();
+});
+
+it('keeps the continuous sheet open with the reason when offline', async () => {
+  const { backend } = await renderContinuousSheet();
+  backend.setFault('offline');
+
+  await pressControl('Share continuously');
+
+  expect(screen.getByText(/needs a connection/)).toBeTruthy();
+});
+
+it('reports steps as visible until the server confirms hiding them', async () => {
+  const { app, backend } = await createWalker();
+  await renderScreen(app, 'SharingSettings');
+  backend.setFault('offline');
+
+  await pressControl(/^Share step progress/, 'switch');
+
+  expect(screen.getByText(/Right now Jonah sees your steps/)).toBeTruthy();
+});
+
+it('changes the level of the running stride', async () => {
+  const { app, backend } = await createSharingWalker('precise');
+  await renderScreen(app, 'SharingSettings');
+
+  await pressControl(/^Approximate/, 'radio');
+
+  expect(backend.getVisibleLevel()).toBe('approximate');
+});
