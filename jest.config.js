@@ -12,13 +12,18 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const project = {
   resolver: 'react-native-worklets/jest/resolver',
-  roots: ['src', 'dev', 'test'],
   testMatch: ['**/*.test.ts?(x)'],
-  // On a cold cache, the first render also transforms React Native's lazily loaded modules.
-  testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/mockNativeModules.ts'],
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  // On a cold cache, the first render also transforms React Native's lazily loaded modules.
+  testTimeout: 60_000,
+  projects: [
+    { ...project, preset: 'jest-expo', displayName: 'iOS', roots: ['src', 'dev', 'test'] },
+    { ...project, preset: 'jest-expo/android', roots: ['test/boot'] },
+  ],
 };
