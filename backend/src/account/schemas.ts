@@ -19,7 +19,7 @@ const displayNameSchema = z
       [...graphemeSegmenter.segment(name)].length <= MAX_NAME_GRAPHEME_COUNT,
     `must have 1 to ${MAX_NAME_GRAPHEME_COUNT} characters`,
   )
-  .meta({ example: 'Maya' });
+  .meta({ example: 'Robin' });
 
 export const dailyGoalSchema = createIntegerSchema(500, 100_000);
 const weeklyGoalSchema = createIntegerSchema(3_500, 700_000);
