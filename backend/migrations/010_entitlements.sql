@@ -17,6 +17,8 @@ CREATE TABLE subscriptions (
   checked_at timestamptz NOT NULL,
   -- NULL unless the store may still renew the subscription.
   next_check_at timestamptz,
+  -- A later purchase took over the paid time, which the store may go on reporting for this one.
+  is_replaced boolean NOT NULL DEFAULT false,
   PRIMARY KEY (store, purchase_id)
 );
 

@@ -1,4 +1,5 @@
 import { defineQuery, type Database } from '../database/query.js';
+import { idSchema } from '../http/schemas.js';
 import type { Plan, Store, SubscriptionStatus } from './schemas.js';
 
 export interface SubscriptionKey {
@@ -6,7 +7,7 @@ export interface SubscriptionKey {
   purchaseId: string;
 }
 
-export interface SubscriptionRow {
+interface SubscriptionRow {
   store: Store;
   plan: Plan;
   status: Exclude<SubscriptionStatus, 'inactive'>;
@@ -82,8 +83,12 @@ const selectAccountTokenUser = defineQuery<{ id: string }>(
 
 export async function findUserIdByAccountToken(
   database: Database,
-  accountToken: string,
+  accountToken: string | null,
 ): Promise<string | null> {
+  // Google Play accepts any text as the token, and PostgreSQL rejects a malformed uuid.
+  if (!idSchema.safeParse(accountToken).success) {
+    return null;
+  }
   const [user] = await selectAccountTokenUser(database, [accountToken]);
   return user?.id ?? null;
 }
@@ -97,10 +102,10 @@ const upsertSubscription = defineQuery(
      user_id = CASE WHEN $4 THEN excluded.user_id ELSE subscriptions.user_id END,
      plan = excluded.plan, status = excluded.status, expires_at = excluded.expires_at,
      checked_at = excluded.checked_at, next_check_at = excluded.next_check_at
-   WHERE subscriptions.checked_at <= excluded.checked_at`,
+   WHERE subscriptions.checked_at <= excluded.checked_at AND NOT subscriptions.is_replaced`,
 );
 
-/** Changes nothing if the stored row has a later `checkedAt`. */
+/** Changes nothing if the stored row is replaced or has a later `checkedAt`. */
 export async function saveSubscription(
   database: Database,
   update: SubscriptionUpdate,
@@ -130,6 +135,19 @@ export async function deactivateSubscription(
   checkedAt: Date,
 ): Promise<void> {
   await updateSubscriptionToInactive(database, [store, purchaseId, checkedAt]);
+}
+
+const updateSubscriptionToReplaced = defineQuery(
+  'updateSubscriptionToReplaced',
+  `UPDATE subscriptions SET status = 'inactive', is_replaced = true, next_check_at = NULL
+   WHERE store = $1 AND purchase_id = $2`,
+);
+
+export async function markSubscriptionReplaced(
+  database: Database,
+  { store, purchaseId }: SubscriptionKey,
+): Promise<void> {
+  await updateSubscriptionToReplaced(database, [store, purchaseId]);
 }
 
 const updateDueSubscriptions = defineQuery<SubscriptionKey>(

@@ -1,7 +1,6 @@
 import { addMinutes, max } from 'date-fns';
 import type { AppContext } from '../AppContext.js';
 import { ApiError } from '../http/ApiError.js';
-import { idSchema } from '../http/schemas.js';
 import { callStore } from './callStore.js';
 import { changeEntitlements } from './changeEntitlements.js';
 import { isRenewable } from './entitlement.js';
@@ -11,6 +10,7 @@ import {
   deactivateSubscription,
   findSubscriptionOwnerId,
   findUserIdByAccountToken,
+  markSubscriptionReplaced,
   saveSubscription,
   type SubscriptionKey,
 } from './queries.js';
@@ -36,12 +36,13 @@ async function endSubscription(
  * Saves the state that the store reports now, and returns whether it knows the subscription.
  *
  * The owner is the account that the store names. If it names none, or a deleted one, the owner is
- * the first `claimantId`. A subscription without an owner is not saved.
+ * that of the replaced subscription, or else the first `claimantId`. A subscription without an
+ * owner is not saved.
  */
 async function refreshSubscription(
   context: AppContext,
   key: SubscriptionKey,
-  claimantId?: string,
+  claimantId: string | null = null,
 ): Promise<boolean> {
   const checkedAt = context.clock.getDate();
   const subscription = await callStore(context, key.store, (verifier) =>
@@ -53,25 +54,27 @@ async function refreshSubscription(
   }
 
   const { plan, status, expiresAt, accountToken, replacedPurchaseId } = subscription;
-  const accountId = idSchema.safeParse(accountToken);
-  const buyerId = accountId.success
-    ? await findUserIdByAccountToken(context.pool, accountId.data)
-    : null;
+  const replacedKey = replacedPurchaseId ? { ...key, purchaseId: replacedPurchaseId } : null;
+  const buyerId = await findUserIdByAccountToken(context.pool, accountToken);
   const previousOwnerId = await findSubscriptionOwnerId(context.pool, key);
-  const userId = buyerId ?? previousOwnerId ?? claimantId;
-  if (userId) {
-    const nextCheckAt = isRenewable(status)
-      ? max([expiresAt, addMinutes(checkedAt, RECHECK_INTERVAL_MINUTES)])
-      : null;
-    const update = { ...key, userId, plan, status, expiresAt, checkedAt, nextCheckAt };
-    await changeEntitlements(context, [userId, previousOwnerId ?? userId], (client) =>
-      saveSubscription(client, { ...update, shouldReplaceOwner: buyerId !== null }),
-    );
+  const replacedOwnerId = replacedKey && (await findSubscriptionOwnerId(context.pool, replacedKey));
+  const userId = buyerId ?? previousOwnerId ?? replacedOwnerId ?? claimantId;
+  if (userId === null) {
+    return true;
   }
-  // An unpaid replacement leaves the earlier subscription in force.
-  if (replacedPurchaseId && status !== 'inactive') {
-    await endSubscription(context, { ...key, purchaseId: replacedPurchaseId }, checkedAt);
-  }
+
+  const nextCheckAt = isRenewable(status)
+    ? max([expiresAt, addMinutes(checkedAt, RECHECK_INTERVAL_MINUTES)])
+    : null;
+  const update = { ...key, userId, plan, status, expiresAt, checkedAt, nextCheckAt };
+  const affectedIds = [userId, previousOwnerId, replacedOwnerId].filter((id) => id !== null);
+  await changeEntitlements(context, affectedIds, async (client) => {
+    await saveSubscription(client, { ...update, shouldReplaceOwner: buyerId !== null });
+    // An unpaid replacement leaves the earlier subscription in force.
+    if (replacedKey && status !== 'inactive') {
+      await markSubscriptionReplaced(client, replacedKey);
+    }
+  });
   return true;
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createUser } from '../support/users.js';
 import {
@@ -41,6 +42,36 @@ it("ends a subscription that another account's purchase replaces", async () => {
   await subscribeUser(mockStore, newOwner, { linkedPurchaseToken: receipt });
 
   expect((await fetchEntitlements(previousOwner)).own).toBeNull();
+});
+
+it('does not reactivate a replaced subscription on a late notification', async () => {
+  const [previousOwner, newOwner] = [await createUser(server), await createUser(server)];
+  const replacedPurchase = await subscribeUser(mockStore, previousOwner, { state: 'cancelled' });
+  await subscribeUser(mockStore, newOwner, { linkedPurchaseToken: replacedPurchase.receipt });
+
+  await sendNotification(server, mockStore.createNotification(replacedPurchase)).expect(204);
+
+  expect((await fetchEntitlements(previousOwner)).own).toBeNull();
+});
+
+it('keeps a subscription whose replacement is not paid', async () => {
+  const user = await createUser(server);
+  const { receipt } = await subscribeUser(mockStore, user);
+
+  await subscribeUser(mockStore, user, { linkedPurchaseToken: receipt, state: 'pending' });
+
+  expect((await fetchEntitlements(user)).own).toMatchObject({ status: 'renewing' });
+});
+
+it("gives a replacement that names a deleted account to the replaced subscription's owner", async () => {
+  const user = await createUser(server);
+  const accountToken = randomUUID();
+  const { receipt } = await subscribeUser(mockStore, user, { accountToken, state: 'cancelled' });
+  const replacement = mockStore.createPurchase({ accountToken, linkedPurchaseToken: receipt });
+
+  await sendNotification(server, mockStore.createNotification(replacement)).expect(204);
+
+  expect((await fetchEntitlements(user)).own).toMatchObject({ status: 'renewing' });
 });
 
 it('ends Plus on a voided purchase notification', async () => {
