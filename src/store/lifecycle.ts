@@ -1,4 +1,4 @@
-import { syncUnfinishedPurchase } from './billing/thunks';
+import { syncPurchase } from './billing/thunks';
 import { updateCurrentTime } from './clock/thunks';
 import { publishCompanionSnapshot } from './companion/thunks';
 import { fetchEntitlement } from './entitlement/thunks';
@@ -11,11 +11,17 @@ import { syncSteps } from './steps/history';
 import { restoreStride } from './stride/thunks';
 import type { AppThunk } from './types';
 
-/** Completes a rehydrated store. Makes no request, because the first screen waits for it. */
+/** Reports a failure of `thunk` instead of rejecting, so that the remaining work still runs. */
+function runIsolated(thunk: AppThunk<Promise<void>>): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { crashReporter }) =>
+    dispatch(thunk).catch(crashReporter.reportError);
+}
+
+/** Completes a rehydrated store. Awaits no request, because the first screen waits for it. */
 export function restoreStore(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(updateCurrentTime());
-    await dispatch(restoreStride());
+    await dispatch(runIsolated(restoreStride()));
     dispatch(storeRestored());
   };
 }
@@ -23,15 +29,16 @@ export function restoreStore(): AppThunk<Promise<void>> {
 /** The periodic background task. Its requests run concurrently, because the system limits its time. */
 export function syncInBackground(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await Promise.all([
-      dispatch(flushOutbox()),
-      dispatch(syncSharing()),
-      dispatch(syncSteps()),
-      dispatch(fetchPartner()),
-      dispatch(fetchEntitlement()),
-      dispatch(syncUnfinishedPurchase()),
-    ]);
-    await dispatch(showGoalAlert());
+    const syncThunks = [
+      flushOutbox(),
+      syncSharing(),
+      syncSteps(),
+      fetchPartner(),
+      fetchEntitlement(),
+      syncPurchase(),
+    ];
+    await Promise.all(syncThunks.map((thunk) => dispatch(runIsolated(thunk))));
+    await dispatch(runIsolated(showGoalAlert()));
     await dispatch(publishCompanionSnapshot());
   };
 }

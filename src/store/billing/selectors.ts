@@ -14,3 +14,7 @@ export function selectIsBillingBusy(state: RootState): boolean {
   const status = selectPurchaseStatus(state);
   return status === 'purchasing' || status === 'restoring';
 }
+
+export function selectIsPurchaseUnrecorded(state: RootState): boolean {
+  return selectPurchaseStatus(state) === 'unrecorded';
+}

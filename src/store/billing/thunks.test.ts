@@ -11,12 +11,24 @@ import { selectAccountId } from '../session/selectors';
 import { selectOffers, selectPurchaseStatus } from './selectors';
 import { loadOffers, purchasePlan, restorePurchase } from './thunks';
 
+const OWNED_BY_ANOTHER_ACCOUNT = {
+  status: 409,
+  body: { code: 'purchase_owned_by_another_account' },
+};
+const STORE_UNAVAILABLE = { status: 503, body: { code: 'store_unavailable' } };
+const FINISHED_PURCHASE = { transactionId: '1', receipt: 'receipt', isFinished: true };
+
 let store;
 
 function acceptPurchases() {
   store.server.setResponse('POST /purchases', () =>
     mockEntitlements(store.server, { own: OWN_SUBSCRIPTION }),
   );
+}
+
+function mockActivePurchase(purchase) {
+  jest.spyOn(store.services.billing, 'currentEntitlement').mockResolvedValue(purchase);
+  jest.spyOn(store.services.billing, 'restore').mockResolvedValue(purchase);
 }
 
 function getPurchaseState() {
@@ -64,9 +76,9 @@ describe('purchasePlan', () => {
 
   it.each([
     ['unrecorded', 'timeout'],
-    ['unrecorded', { status: 503, body: { code: 'store_unavailable' } }],
+    ['unrecorded', STORE_UNAVAILABLE],
     ['verificationFailed', { status: 400, body: { code: 'verification_failed' } }],
-    ['ownedByAnotherAccount', { status: 409, body: { code: 'purchase_owned_by_another_account' } }],
+    ['ownedByAnotherAccount', OWNED_BY_ANOTHER_ACCOUNT],
   ])(
     'reports %s and leaves the purchase unfinished after the response %j',
     async (status, response) => {
@@ -107,13 +119,41 @@ describe('purchasePlan', () => {
     expect(getPurchaseState()).toEqual({ status: 'idle', hasPlus: true });
   });
 
-  it('restores a subscription that the store account already owns', async () => {
-    await store.services.billing.purchase('monthly', 'account-id');
+  it('restores a subscription that the store reports as already owned', async () => {
+    jest.spyOn(store.services.billing, 'restore').mockResolvedValue(FINISHED_PURCHASE);
     store.services.billing.purchase.mockResolvedValue({ status: 'alreadyOwned' });
 
     await store.dispatch(purchasePlan('monthly'));
 
     expect(getPurchaseState()).toEqual({ status: 'idle', hasPlus: true });
+  });
+
+  it("records the store account's active subscription instead of charging for a second one", async () => {
+    mockActivePurchase(FINISHED_PURCHASE);
+
+    await store.dispatch(purchasePlan('annual'));
+
+    expect(getPurchaseState()).toEqual({ status: 'idle', hasPlus: true });
+    expect(store.services.billing.purchase).not.toHaveBeenCalled();
+  });
+
+  it("does not charge while the store account pays for another account's subscription", async () => {
+    mockActivePurchase(FINISHED_PURCHASE);
+    store.server.setResponse('POST /purchases', OWNED_BY_ANOTHER_ACCOUNT);
+
+    await store.dispatch(purchasePlan('annual'));
+
+    expect(getPurchaseState().status).toBe('ownedByAnotherAccount');
+    expect(store.services.billing.purchase).not.toHaveBeenCalled();
+  });
+
+  it('charges when the subscription that the store cached has ended', async () => {
+    mockActivePurchase(FINISHED_PURCHASE);
+    store.server.setResponse('POST /purchases', mockEntitlements(store.server));
+
+    await store.dispatch(purchasePlan('annual'));
+
+    expect(store.services.billing.purchase).toHaveBeenCalledTimes(1);
   });
 
   it('charges once for a double tap', async () => {
@@ -205,6 +245,27 @@ describe('purchase updates', () => {
     await advanceTime();
 
     expect(selectHasPlus(store.getState())).toBe(true);
+  });
+
+  it('retries an unrecorded purchase while the app stays open', async () => {
+    store.server.setResponse('POST /purchases', STORE_UNAVAILABLE);
+    await store.dispatch(purchasePlan('monthly'));
+    acceptPurchases();
+
+    await advanceTime(60_000);
+
+    expect(getPurchaseState()).toEqual({ status: 'idle', hasPlus: true });
+  });
+
+  it('reports the refusal that the retry of an unrecorded restore receives', async () => {
+    mockActivePurchase(FINISHED_PURCHASE);
+    store.server.setResponse('POST /purchases', STORE_UNAVAILABLE);
+    await store.dispatch(restorePurchase());
+    store.server.setResponse('POST /purchases', OWNED_BY_ANOTHER_ACCOUNT);
+
+    await advanceTime(60_000);
+
+    expect(getPurchaseState().status).toBe('ownedByAnotherAccount');
   });
 
   it('does not send a finished purchase again', async () => {

@@ -8,7 +8,7 @@ import { loadEntitlements } from '../entitlement/thunks';
 import { toastRequested } from '../events';
 import { selectAccountId, selectIsSignedIn } from '../session/selectors';
 import type { AppThunk } from '../types';
-import { selectIsBillingBusy } from './selectors';
+import { selectIsBillingBusy, selectIsPurchaseUnrecorded } from './selectors';
 import { offersReceived, offersRequested, purchaseStatusChanged } from './slice';
 
 type StatusThunk = AppThunk<Promise<PurchaseStatus>>;
@@ -38,7 +38,7 @@ function recordPurchase(purchase: Purchase): StatusThunk {
     } catch (error) {
       return convertRecordingError(error);
     }
-    // After a failure the purchase stays unfinished, so `syncUnfinishedPurchase` repeats this.
+    // After a failure the purchase stays unfinished, so `syncPurchase` repeats this.
     await billing.finishPurchase(purchase).catch(crashReporter.reportError);
     if (!selectIsSubscribed(getState())) return 'nothingToRestore';
     if (!wasSubscribed) dispatch(toastRequested({ message: 'Welcome to Plus.', tone: 'success' }));
@@ -61,6 +61,13 @@ function requestPurchase(plan: Plan, isConfirmed: boolean): StatusThunk {
     const accountId = selectAccountId(getState());
     if (source === 'own' || accountId === null) return 'idle';
     if (source === 'partner' && !isConfirmed) return 'confirmationRequired';
+
+    // Google Play would sell the other plan alongside one that the store account already pays for.
+    const activePurchase = await billing.currentEntitlement();
+    if (activePurchase) {
+      const status = await dispatch(recordPurchase(activePurchase));
+      if (status !== 'nothingToRestore') return status;
+    }
 
     const result = await billing.purchase(plan, accountId);
     switch (result.status) {
@@ -98,20 +105,24 @@ export function restorePurchase(): AppThunk<Promise<void>> {
   };
 }
 
-/** Records a purchase that the user is not waiting for, so a failure shows no message. */
+/** Records a purchase without a tap. A failure is shown only to a user who awaits the result. */
 export function handlePurchaseUpdate(purchase: Purchase): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const status = await dispatch(recordPurchase(purchase));
-    if (status === 'idle') dispatch(purchaseStatusChanged(status));
+    if (status === 'idle' || selectIsPurchaseUnrecorded(getState())) {
+      dispatch(purchaseStatusChanged(status));
+    }
   };
 }
 
-/** Records a purchase that completed while the app was closed, offline or signed out. */
-export function syncUnfinishedPurchase(): AppThunk<Promise<void>> {
+/** Records a purchase whose recording failed, or that completed while the app was closed. */
+export function syncPurchase(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing }) => {
     if (!selectIsSignedIn(getState())) return;
     // The query fails on a phone without a store account, which has no purchase either.
     const purchase = await billing.currentEntitlement().catch(() => null);
-    if (purchase && !purchase.isFinished) await dispatch(handlePurchaseUpdate(purchase));
+    if (purchase && (!purchase.isFinished || selectIsPurchaseUnrecorded(getState()))) {
+      await dispatch(handlePurchaseUpdate(purchase));
+    }
   };
 }
