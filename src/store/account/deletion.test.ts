@@ -1,6 +1,13 @@
 import { createRoute } from '../../../test/createRoute';
 import { advanceTime, createTestStore, type TestStore } from '../../../test/createTestStore';
-import { ACCOUNT, completeOnboarding, pairWithPartner, signIn } from '../../../test/sessions';
+import {
+  ACCOUNT,
+  completeOnboarding,
+  delayResponse,
+  pairWithPartner,
+  recordSteps,
+  signIn,
+} from '../../../test/sessions';
 import { sessionEnded, socketConnected } from '../events';
 import { endPairing, fetchPairing } from '../pairing/thunks';
 import { selectIsOnboarded } from '../profile/selectors';
@@ -104,6 +111,29 @@ describe('deleteAccount', () => {
     expect(await readLocalData(restartedApp)).toEqual(ERASED);
   });
 
+  it('erases the phone at launch when the process ended between the 401 and the erasure', async () => {
+    const app = await createAppWithRoute();
+    delayResponse(app, 'DELETE /account', { status: 204 });
+    void app.dispatch(deleteAccount());
+    await advanceTime();
+    app.dispatch(sessionEnded({ reason: 'unauthorized' }));
+
+    const restartedApp = await app.restartApp();
+
+    expect(await readLocalData(restartedApp)).toEqual(ERASED);
+  });
+
+  it('erases the phone when the first removal of its routes fails', async () => {
+    const app = await createAppWithRoute();
+    app.server.setResponse('DELETE /account', { status: 204 });
+    jest.spyOn(app.services.crashReporter, 'reportError').mockImplementation();
+    jest.spyOn(app.services.storage, 'multiRemove').mockRejectedValueOnce(new Error('I/O error'));
+
+    await app.dispatch(deleteAccount());
+
+    expect(await readLocalData(app)).toEqual(ERASED);
+  });
+
   it('erases nothing on a later 401 once the account is known to have survived', async () => {
     const app = await createAppWithRoute();
     await loseDeletionResponse(app);
@@ -130,6 +160,27 @@ describe('eraseLocalData', () => {
     await app.dispatch(eraseLocalData());
 
     expect(app.server.listRequests('DELETE /auth/session')).toHaveLength(1);
+  });
+
+  it('erases the phone when the server has already ended the session', async () => {
+    const app = await createAppWithRoute();
+    app.server.setResponse('DELETE /auth/session', UNAUTHORIZED);
+
+    await app.dispatch(eraseLocalData());
+
+    expect(await readLocalData(app)).toEqual(ERASED);
+  });
+
+  it('leaves no account, partner or step data in storage', async () => {
+    const app = await createAppWithRoute();
+    await pairWithPartner(app);
+    await recordSteps(app, 4321);
+    const { storage } = app.services;
+
+    await app.runtime.runTask(eraseLocalData());
+
+    const storedText = JSON.stringify(await storage.multiGet(await storage.getAllKeys()));
+    expect(storedText).not.toMatch(/account-1|pairing-1|maya|jonah|4321|2027-01-14/i);
   });
 
   it('erases nothing when the session cannot be ended', async () => {

@@ -10,11 +10,13 @@ import {
   selectIsSignOutPending,
 } from '../session/selectors';
 import type { AppThunk } from '../types';
+import { selectIsDeletionUnconfirmed } from './selectors';
 import { deletionFailed, deletionStarted } from './slice';
 
 export function completeAccountDeletion(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(deleteAllRoutes());
+  return async (dispatch, _getState, { crashReporter }) => {
+    // The routes are removed first, because the erasure discards the id of their owner.
+    await dispatch(deleteAllRoutes()).catch(crashReporter.reportError);
     dispatch(localDataErased());
     dispatch(toastRequested({ message: 'Your account has been deleted.', tone: 'success' }));
   };
@@ -23,7 +25,7 @@ export function completeAccountDeletion(): AppThunk<Promise<void>> {
 /** Resolves once the account is known to be deleted. Rejects with an `ApiError` otherwise. */
 function requestAccountDeletion(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const wasUnconfirmed = getState().account.isDeletionUnconfirmed;
+    const wasUnconfirmed = selectIsDeletionUnconfirmed(getState());
     dispatch(deletionStarted());
     try {
       // The socket can report the end of the session before this response arrives.
@@ -64,8 +66,11 @@ function endServerSession(): AppThunk<Promise<void>> {
     if (selectIsSignedIn(getState()) || selectIsSignOutPending(getState())) {
       await dispatch(requireDeliveredDowngrades());
     }
-    if (selectIsSignedIn(getState())) {
+    if (!selectIsSignedIn(getState())) return;
+    try {
       await dispatch(callWithStoredToken({ route: 'DELETE /auth/session' }));
+    } catch (error) {
+      if (!selectHasSessionExpired(getState())) throw error;
     }
   };
 }

@@ -1,13 +1,15 @@
-import { localDataErased, sessionEnded } from '../events';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { localDataErased, sessionEnded, storeRestored } from '../events';
+import { selectHasSessionExpired } from '../session/selectors';
 import type { AppStartListening } from '../types';
 import { completeAccountDeletion } from './deletion';
 
 export function addAccountListeners(startListening: AppStartListening): void {
   startListening({
-    actionCreator: sessionEnded,
-    effect: async ({ payload }, { dispatch, getState }) => {
+    matcher: isAnyOf(sessionEnded, storeRestored),
+    effect: async (_action, { dispatch, getState }) => {
       const { isDeletionUnconfirmed, isDeletionInFlight } = getState().account;
-      if (payload.reason === 'unauthorized' && isDeletionUnconfirmed && !isDeletionInFlight) {
+      if (selectHasSessionExpired(getState()) && isDeletionUnconfirmed && !isDeletionInFlight) {
         await dispatch(completeAccountDeletion());
       }
     },
