@@ -1,11 +1,15 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { advanceTime, createTestStore, type TestStore } from '../../../test/createTestStore';
-import { delayResponse, pairWithPartner, signIn } from '../../../test/sessions';
+import { delayResponse, openApp, pairWithPartner, signIn } from '../../../test/sessions';
 import { updateCurrentTime } from '../clock/thunks';
 import { toastRequested } from '../events';
 import { flushOutbox } from '../outbox/thunks';
 import { endPairing } from '../pairing/thunks';
-import { selectEncouragements, selectRemainingEncouragementCount } from './selectors';
+import {
+  selectEncouragements,
+  selectRemainingEncouragementCount,
+  selectUnreadEncouragementCount,
+} from './selectors';
 import {
   fetchEncouragements,
   fetchOlderEncouragements,
@@ -148,6 +152,33 @@ it('sends a read receipt for the newest encouragement', async () => {
   expect(app.server.listRequests('POST /encouragements/read')[0].body).toEqual({
     throughId: 'newer',
   });
+});
+
+it('clears the unread count that a page restored before the read receipt was delivered', async () => {
+  const app = await createPairedApp();
+  const unreadPage = { encouragements: [createItem('a')], unreadCount: 1 };
+  await receivePage(app, unreadPage);
+  app.dispatch(markEncouragementsRead());
+  await advanceTime();
+  await receivePage(app, unreadPage);
+  app.server.setResponse('POST /encouragements/read', { status: 204 });
+  app.server.setResponse('GET /encouragements', { body: createPage({ unreadCount: 0 }) });
+
+  await app.dispatch(flushOutbox());
+  await advanceTime();
+
+  expect(selectUnreadEncouragementCount(app.getState())).toBe(0);
+});
+
+it('refetches the list in the foreground when the socket does not connect', async () => {
+  const app = await createPairedApp();
+  app.server.setResponse('GET /encouragements', {
+    body: createPage({ encouragements: [createItem('a')] }),
+  });
+
+  await openApp(app);
+
+  expect(listStatuses(app)).toEqual(['received']);
 });
 
 it('refetches the list when a push arrives', async () => {

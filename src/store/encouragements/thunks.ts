@@ -18,7 +18,7 @@ import {
   PAGE_SIZE,
 } from './slice';
 
-const READ_RECEIPT_KIND = 'encouragementReadReceipt';
+export const READ_RECEIPT_KIND = 'encouragementReadReceipt';
 const MAX_PAGE_SIZE = 100;
 const LIMIT_MESSAGE = `That’s ${DAILY_ENCOURAGEMENT_LIMIT} kind words today. You can send more tomorrow.`;
 

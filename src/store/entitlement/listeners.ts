@@ -1,5 +1,11 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
-import { clockTicked, resourceChanged, signedIn, socketConnected } from '../events';
+import {
+  appForegrounded,
+  clockTicked,
+  resourceChanged,
+  signedIn,
+  socketConnected,
+} from '../events';
 import { selectActivePairingId } from '../pairing/selectors';
 import { pairingReceived } from '../pairing/slice';
 import { selectIsSignedIn } from '../session/selectors';
@@ -7,6 +13,8 @@ import type { AppStartListening, RootState } from '../types';
 import { selectEntitlement } from './selectors';
 import { previewStarted } from './slice';
 import { fetchEntitlement } from './thunks';
+
+const isRefetchEvent = isAnyOf(appForegrounded, previewStarted, signedIn, socketConnected);
 
 function shouldFetchEntitlement(
   action: UnknownAction,
@@ -21,7 +29,7 @@ function shouldFetchEntitlement(
   if (clockTicked.match(action)) {
     return selectEntitlement(state) !== selectEntitlement(previousState);
   }
-  return isAnyOf(previewStarted, signedIn, socketConnected)(action);
+  return isRefetchEvent(action);
 }
 
 export function addEntitlementListeners(startListening: AppStartListening): void {

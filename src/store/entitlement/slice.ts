@@ -6,6 +6,7 @@ import {
   type PreviewEntitlement,
 } from '../../domain/entitlement';
 import { clockTicked, localDataErased, pairingEnded, sessionEnded, signedIn } from '../events';
+import { pairingEndRejected } from '../pairing/slice';
 import type { SlicePersistence } from '../persistence';
 
 export interface Entitlements {
@@ -71,6 +72,9 @@ const slice = createSlice({
       .addCase(pairingEnded, (state, { payload }) => {
         state.partner = null;
         state.endedPairingId = payload.pairingId;
+      })
+      .addCase(pairingEndRejected, (state) => {
+        state.endedPairingId = null;
       })
       .addMatcher(isAnyOf(signedIn, sessionEnded, localDataErased), ({ preview, observedAt }) => ({
         ...initialState,

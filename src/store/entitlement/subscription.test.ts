@@ -5,8 +5,9 @@ import {
   OWN_SUBSCRIPTION,
   PARTNER_SUBSCRIPTION,
 } from '../../../test/mockEntitlements';
-import { pairWithPartner, signIn } from '../../../test/sessions';
+import { openApp, pairWithPartner, signIn } from '../../../test/sessions';
 import { pairingEnded, resourceChanged } from '../events';
+import { endPairing } from '../pairing/thunks';
 import { signOut } from '../session/thunks';
 import { selectEntitlement, selectHasPlus, selectPlusExpiresAt } from './selectors';
 import { fetchEntitlement, startPreview } from './thunks';
@@ -85,6 +86,29 @@ it('ignores inherited Plus that the server still reports for an ended pairing', 
   await store.dispatch(fetchEntitlement());
 
   expect(selectHasPlus(store.getState())).toBe(false);
+});
+
+it('regains inherited Plus when the server refuses to end the pairing', async () => {
+  const store = await createEntitledStore({ partner: PARTNER_SUBSCRIPTION });
+  await pairWithPartner(store);
+  store.server.setResponse('DELETE /pairings/:id', {
+    status: 400,
+    body: { code: 'invalid_request' },
+  });
+
+  await store.dispatch(endPairing());
+  await advanceTime();
+
+  expect(selectHasPlus(store.getState())).toBe(true);
+});
+
+it('reloads the entitlements in the foreground when the socket does not connect', async () => {
+  const store = await createEntitledStore({});
+  mockEntitlements(store.server, { partner: PARTNER_SUBSCRIPTION });
+
+  await openApp(store);
+
+  expect(selectHasPlus(store.getState())).toBe(true);
 });
 
 it("loses the account's subscription on sign-out", async () => {

@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createTestStore, type TestStore } from '../../../test/createTestStore';
-import { completeOnboarding, recordSteps } from '../../../test/sessions';
+import { completeOnboarding, recordSteps, signIn } from '../../../test/sessions';
 import { startPreview } from '../entitlement/thunks';
 import { syncInBackground } from '../lifecycle';
+import { signOut } from '../session/thunks';
 import { setNotificationPreference } from './thunks';
 
 /** Returns a function that lists the titles of the goal alerts shown from now on. */
@@ -15,7 +16,7 @@ function spyOnAlerts({ services }: TestStore) {
 async function createApp({ hasPlus = true } = {}) {
   const app = await createTestStore();
   app.services.notifications.setPermission('granted');
-  if (hasPlus) await app.dispatch(startPreview());
+  if (hasPlus) app.dispatch(startPreview());
   await completeOnboarding(app, 10_000);
   return { app, listAlerts: spyOnAlerts(app) };
 }
@@ -60,6 +61,18 @@ it('shows the alert again on the next day', async () => {
   await recordSteps(app, 8000);
 
   jest.setSystemTime(Date.now() + millisecondsInDay);
+  await recordSteps(app, 8000);
+
+  expect(listAlerts()).toEqual(['Almost there', 'Almost there']);
+});
+
+it('shows the alert again for another account on the same day', async () => {
+  const { app, listAlerts } = await createApp();
+  await signIn(app);
+  await recordSteps(app, 8000, Date.now() - 1);
+  await app.dispatch(signOut());
+  await signIn(app, { id: 'account-2', dailyGoal: 10_000, weeklyGoal: 70_000 });
+
   await recordSteps(app, 8000);
 
   expect(listAlerts()).toEqual(['Almost there', 'Almost there']);

@@ -3,6 +3,7 @@ import type { NotificationKind } from '../../domain/notificationKinds';
 import {
   appForegrounded,
   resourceChanged,
+  signedIn,
   socketConnected,
   storeRestored,
   type Resource,
@@ -10,7 +11,7 @@ import {
 import { allDaysChanged, recentDaysChanged } from '../steps/slice';
 import type { AppStartListening } from '../types';
 import { showGoalAlert } from './goalAlerts';
-import { selectPreviewReminderTime, updatePreviewReminder } from './previewReminder';
+import { replacePreviewReminder, selectPreviewReminderTime } from './previewReminder';
 import { permissionRead } from './slice';
 import { readNotificationPermission, syncNotificationSettings } from './thunks';
 
@@ -39,7 +40,7 @@ export function addNotificationsListeners(startListening: AppStartListening): vo
   });
 
   startListening({
-    matcher: isAnyOf(socketConnected, permissionRead),
+    matcher: isAnyOf(signedIn, socketConnected, permissionRead),
     effect: (_action, { dispatch }) => dispatch(syncNotificationSettings()),
   });
 
@@ -52,6 +53,7 @@ export function addNotificationsListeners(startListening: AppStartListening): vo
     predicate: (action, state, previousState) =>
       permissionRead.match(action) ||
       selectPreviewReminderTime(state) !== selectPreviewReminderTime(previousState),
-    effect: (_action, { dispatch }) => dispatch(updatePreviewReminder()),
+    effect: (_action, { dispatch, getOriginalState }) =>
+      dispatch(replacePreviewReminder(selectPreviewReminderTime(getOriginalState()))),
   });
 }

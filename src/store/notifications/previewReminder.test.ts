@@ -1,11 +1,14 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { advanceTime, createTestStore, TEST_START_TIME } from '../../../test/createTestStore';
+import { mockEntitlements } from '../../../test/mockEntitlements';
+import { signIn } from '../../../test/sessions';
 import { startPreview } from '../entitlement/thunks';
+import { syncInBackground } from '../lifecycle';
 import { requestNotificationPermission, setNotificationPreference } from './thunks';
 
 async function createAppInPreview({ elapsedDays = 0 } = {}) {
   const app = await createTestStore();
-  await app.dispatch(startPreview());
+  app.dispatch(startPreview());
   app.services.clock.advanceTime(elapsedDays * millisecondsInDay);
   await app.dispatch(requestNotificationPermission());
   await advanceTime();
@@ -35,4 +38,25 @@ it('cancels the reminder when Plus updates are switched off', async () => {
   await advanceTime();
 
   expect(services.notifications.listPending()).toEqual([]);
+});
+
+it("cancels the reminder when a sign-in shows that the account's preview is on its last day", async () => {
+  const app = await createAppInPreview();
+  mockEntitlements(app.server, { preview: { remainingMs: millisecondsInDay / 2 } });
+
+  await signIn(app);
+
+  expect(app.services.notifications.listPending()).toEqual([]);
+});
+
+it('keeps the delivered reminder when a background sync reloads the preview', async () => {
+  const app = await createAppInPreview();
+  mockEntitlements(app.server, { preview: { remainingMs: 7 * millisecondsInDay } });
+  await signIn(app);
+  mockEntitlements(app.server, { preview: { remainingMs: millisecondsInDay / 2 - 1000 } });
+  const { runtime, services } = await app.restartApp(6.5 * millisecondsInDay);
+
+  await runtime.runTask(syncInBackground());
+
+  expect(services.notifications.listDelivered()).toMatchObject([{ kind: 'previewEnding' }]);
 });

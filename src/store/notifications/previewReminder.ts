@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createSerialThunk } from '../createSerialThunk';
 import { selectEntitlement } from '../entitlement/selectors';
-import type { RootState } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { selectNotificationPreferences } from './selectors';
 
 /** Returns the time one day before the preview ends, or null if no reminder is needed. */
@@ -11,7 +11,7 @@ export function selectPreviewReminderTime(state: RootState): number | null {
   return isNeeded ? entitlement.expiresAt - millisecondsInDay : null;
 }
 
-export const updatePreviewReminder = createSerialThunk(
+const updatePreviewReminder = createSerialThunk(
   async (_dispatch, getState, { clock, notifications }) => {
     const reminderTime = selectPreviewReminderTime(getState());
     if (reminderTime === null) return notifications.cancelNotification('previewEnding');
@@ -26,3 +26,13 @@ export const updatePreviewReminder = createSerialThunk(
     });
   },
 );
+
+/** Cancels the reminder for `previousTime` only if it is pending, so that a delivered one stays. */
+export function replacePreviewReminder(previousTime: number | null): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { clock, notifications }) => {
+    if (previousTime !== null && previousTime > clock.getTime()) {
+      await notifications.cancelNotification('previewEnding');
+    }
+    await dispatch(updatePreviewReminder());
+  };
+}

@@ -9,6 +9,8 @@ export type NotificationPreferences = ApiSchemas['NotificationPreferences'];
 export type NotificationGroup = keyof NotificationPreferences;
 
 interface GoalMilestone {
+  /** Null before the phone's first sign-in, whose account takes over the steps. */
+  accountId: string | null;
   date: IsoDate;
   percent: number;
 }

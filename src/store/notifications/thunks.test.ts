@@ -62,7 +62,6 @@ it('uploads the push token again for a new session', async () => {
   await app.dispatch(signOut());
 
   await signIn(app);
-  await connectSocket(app);
 
   expect(app.server.listRequests('PUT /push-token')).toHaveLength(2);
 });
@@ -83,4 +82,14 @@ it('keeps a preference change that has not reached the server', async () => {
   await openApp(app);
 
   expect(selectNotificationPreferences(app.getState()).pairing).toBe(false);
+});
+
+it("takes the account's other preferences while a change is pending", async () => {
+  const app = await createSignedInApp();
+  app.server.setResponse('PATCH /account', 'timeout');
+  await app.dispatch(setNotificationPreference('pairing', false));
+
+  await openApp(app);
+
+  expect(selectNotificationPreferences(app.getState()).arrivals).toBe(false);
 });

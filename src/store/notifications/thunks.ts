@@ -4,7 +4,7 @@ import { createSerialThunk } from '../createSerialThunk';
 import { selectPendingItems } from '../outbox/selectors';
 import { enqueueRequest } from '../outbox/thunks';
 import { selectIsSignedIn } from '../session/selectors';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { selectNotificationPreferences } from './selectors';
 import {
   permissionRead,
@@ -12,6 +12,7 @@ import {
   preferencesChanged,
   settingsSynced,
   type NotificationGroup,
+  type NotificationPreferences,
 } from './slice';
 
 const OUTBOX_KIND = 'notificationPreference';
@@ -48,14 +49,21 @@ export function setNotificationPreference(
   };
 }
 
-/** Takes the account's preferences, unless the phone has newer ones. */
+function selectPendingChanges(state: RootState): Partial<NotificationPreferences> {
+  const changes = selectPendingItems(state, OUTBOX_KIND).map(({ request }) =>
+    request.route === 'PATCH /account' ? request.body.notificationPreferences : undefined,
+  );
+  return Object.assign({}, ...changes);
+}
+
+/** Takes the account's preferences, except those that the phone changed later. */
 function fetchPreferences(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (selectPendingItems(getState(), OUTBOX_KIND).length > 0) return;
+    const pendingChanges = selectPendingChanges(getState());
     const previousPreferences = selectNotificationPreferences(getState());
     const account = await dispatch(callApi({ route: 'GET /account' }));
     if (selectNotificationPreferences(getState()) === previousPreferences) {
-      dispatch(preferencesChanged(account.notificationPreferences));
+      dispatch(preferencesChanged({ ...account.notificationPreferences, ...pendingChanges }));
     }
   };
 }
