@@ -1,27 +1,19 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { requiresPlus } from '../../domain/sharing';
-import { selectHasPlus } from '../entitlement/selectors';
-import {
-  appForegrounded,
-  clockTicked,
-  resourceChanged,
-  signedIn,
-  socketConnected,
-} from '../events';
+import { appForegrounded, resourceChanged, signedIn, socketConnected } from '../events';
 import { publishAttempted } from '../location/slice';
 import { requestDelivered, requestRejected } from '../outbox/slice';
 import type { AppStartListening } from '../types';
-import { lowerConsent } from './downgrades';
 import { addReminderListeners } from './reminders';
-import { selectArrival, selectConsent } from './selectors';
+import { selectArrival } from './selectors';
 import { fetchConsent } from './serverConsent';
-import { LOCATION_DOWNGRADE_KIND, noticeRaised } from './slice';
+import { LOCATION_DOWNGRADE_KIND } from './slice';
 
 const isReconnectEvent = isAnyOf(appForegrounded, signedIn, socketConnected);
 
 export function addConsentListeners(startListening: AppStartListening): void {
   addReminderListeners(startListening);
 
+  // Entitlement expiry also arrives this way, because only the server can rule out a renewal.
   startListening({
     predicate: (action, state) =>
       isReconnectEvent(action) ||
@@ -32,15 +24,5 @@ export function addConsentListeners(startListening: AppStartListening): void {
       // A continuous point replaces the held arrival.
       (publishAttempted.match(action) && selectArrival(state) !== null),
     effect: (_action, { dispatch }) => dispatch(fetchConsent()),
-  });
-
-  // The server applies the same limits and sends the push. This covers a phone that is offline.
-  startListening({
-    actionCreator: clockTicked,
-    effect: (_action, { dispatch, getState }) => {
-      if (selectHasPlus(getState()) || !requiresPlus(selectConsent(getState()))) return;
-      dispatch(lowerConsent({ strideLevel: 'approximate', continuousLevel: 'off' }));
-      dispatch(noticeRaised('plusExpired'));
-    },
   });
 }
