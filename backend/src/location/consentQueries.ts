@@ -1,8 +1,10 @@
 import type { ClientBase } from 'pg';
 import { createUnauthorizedError } from '../auth/authentication.js';
-import { type Database, defineQuery } from '../database/query.js';
+import { type Database, defineQuery, getOnlyRow } from '../database/query.js';
 import type { Consent, StrideConsent } from './consent.js';
-import type { SharingLevel } from './schemas.js';
+import type { ConsentView, SharingLevel } from './schemas.js';
+
+type AccountSharing = Pick<ConsentView, 'pairingId' | 'shareSteps'>;
 
 export interface ConsentRow extends Omit<Consent, 'stride'> {
   strideId: string | null;
@@ -46,9 +48,10 @@ const selectExpiredConsents = defineQuery<{ userId: string }>(
   'SELECT user_id AS "userId" FROM consents WHERE stride_expires_at <= $1 OR revoked_at <= $2',
 );
 
-const selectShareSteps = defineQuery<{ shareSteps: boolean }>(
-  'selectShareSteps',
-  'SELECT share_steps AS "shareSteps" FROM users WHERE id = $1',
+const selectAccountSharing = defineQuery<AccountSharing>(
+  'selectAccountSharing',
+  `SELECT pairing_id AS "pairingId", share_steps AS "shareSteps"
+   FROM users LEFT JOIN pairing_members ON user_id = id WHERE id = $1`,
 );
 
 const updateShareSteps = defineQuery(
@@ -129,9 +132,12 @@ export async function listUserIdsWithExpiredConsent(
   return rows.map((row) => row.userId);
 }
 
-export async function getShareSteps(database: Database, userId: string): Promise<boolean> {
-  const rows = await selectShareSteps(database, [userId]);
-  return rows.some((row) => row.shareSteps);
+/** The caller holds the consent lock, which blocks the deletion of the user. */
+export async function getAccountSharing(
+  client: ClientBase,
+  userId: string,
+): Promise<AccountSharing> {
+  return getOnlyRow(await selectAccountSharing(client, [userId]));
 }
 
 export async function saveShareSteps(
@@ -142,7 +148,7 @@ export async function saveShareSteps(
   await updateShareSteps(client, [userId, shareSteps]);
 }
 
-export interface DowngradeRecord {
+interface DowngradeRecord {
   downgradeId: string;
   finishedStrideId?: string;
 }

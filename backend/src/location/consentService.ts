@@ -4,11 +4,10 @@ import type { AppContext } from '../AppContext.js';
 import { hasPlus } from '../entitlements/entitlement.js';
 import { ApiError } from '../http/ApiError.js';
 import { createNotPairedError } from '../pairings/errors.js';
-import { findMembership } from '../pairings/queries.js';
 import { emitPartnerEvents } from '../partner/events.js';
 import { type Consent, requiresPlus } from './consent.js';
 import {
-  getShareSteps,
+  getAccountSharing,
   isStrideFinished,
   recordDowngrade,
   saveShareSteps,
@@ -29,11 +28,11 @@ export async function createConsentView(transaction: ConsentTransaction): Promis
   const { client, consent, now } = transaction;
   const { stride, userId } = consent;
   // A lock that had to wait returns the pairing from before the wait, so it is read again.
-  const membership = await findMembership(client, userId);
+  const { pairingId, shareSteps } = await getAccountSharing(client, userId);
   return {
     consentVersion: consent.version,
-    pairingId: membership?.pairingId ?? null,
-    shareSteps: await getShareSteps(client, userId),
+    pairingId,
+    shareSteps,
     continuousLevel: consent.continuousLevel,
     stride: stride && {
       strideId: stride.strideId,

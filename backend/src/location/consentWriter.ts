@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ClientBase } from 'pg';
 import type { AppContext } from '../AppContext.js';
 import { emitEvent } from '../realtime/events.js';
-import type { Consent } from './consent.js';
+import { type Consent, getGrant } from './consent.js';
 import { saveConsent } from './consentQueries.js';
 import { createLocationEvent } from './events.js';
 import { deleteLocation, findLocation, saveLocation } from './locationQueries.js';
@@ -17,7 +17,8 @@ export async function replaceConsent(
 ): Promise<void> {
   await saveConsent(client, next);
 
-  const location = await findLocation(client, settings.locationKey, next.userId);
+  const location =
+    getGrant(next) && (await findLocation(client, settings.locationKey, next.userId));
   const remainingLocation = location && restrictLocation(location, previous, next);
   if (!remainingLocation) {
     await deleteLocation(client, next.userId);

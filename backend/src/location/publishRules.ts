@@ -6,7 +6,7 @@ import { JITTER_TOLERANCE_MS, POINT_TTL_MS, PUBLISH_INTERVAL_MS } from './limits
 import { limitPointLevel } from './point.js';
 import type { LocationUpdate } from './schemas.js';
 
-export type PublishDecision =
+type PublishDecision =
   | { action: 'store'; location: LatestLocation }
   | { action: 'ignore' }
   | { action: 'throttle'; retryAfterMs: number };

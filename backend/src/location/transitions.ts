@@ -81,7 +81,7 @@ export function applyPause(consent: Consent, strideId: string): Consent {
   };
 }
 
-export interface StrideFinish {
+interface StrideFinish {
   strideId: string;
   state: 'arrived' | 'ended';
   finishedAt: Date;
