@@ -113,7 +113,7 @@ test('signs out the previous phone after a sign-in on another', async ({ environ
   await expect(previousPhone.findButton('Sign in again')).toBeVisible();
 });
 
-test('removes the partner and keeps the steps on sign-out', async ({ environment }) => {
+test('replaces the partner card and keeps the steps on sign-out', async ({ environment }) => {
   const { maya } = await environment.createCouple();
   await maya.addSteps(3_500);
 
@@ -122,4 +122,5 @@ test('removes the partner and keeps the steps on sign-out', async ({ environment
 
   await expect(maya.findText('50% of 7,000')).toBeVisible();
   await expect(findPartnerCard(maya)).toBeHidden();
+  await expect(maya.findButton('Sign in again')).toBeVisible();
 });

@@ -4,10 +4,13 @@ import { ApiError, NO_RESPONSE } from '../api/ApiError';
 import { formatDuration } from '../domain/formatTimes';
 
 const DEFAULT_MESSAGE = 'Something went wrong on our side. Please try again.';
+const SIGNED_OUT_MESSAGE = 'You’ve been signed out. Sign in and try again.';
 
 /** User-facing text by the server's error code. */
-export const ERROR_MESSAGES: Record<string, string> = {
+const ERROR_MESSAGES: Record<string, string> = {
   [NO_RESPONSE]: 'Can’t reach Alongside. Check your connection and try again.',
+  unauthorized: SIGNED_OUT_MESSAGE,
+  signed_out: SIGNED_OUT_MESSAGE,
   delivery_failed: 'We couldn’t send the code. Please try again in a moment.',
   code_incorrect: 'That code isn’t right. Check it and try again.',
   code_expired: 'That code has expired or was already used. Ask for a new one.',
@@ -23,7 +26,7 @@ export const ERROR_MESSAGES: Record<string, string> = {
 /** User-facing text for an `invalid_request` error, by the name of the refused field. */
 export const INVALID_FIELD_MESSAGES: Record<string, string> = {
   email: 'Enter an email address like name@example.com.',
-  phoneNumber: 'Enter your number with its country code, like +1 202 555 0142.',
+  phoneNumber: 'Enter the whole number, starting with + and its country code.',
   code: 'Enter all 6 digits.',
   token: 'This link is incomplete. Ask for a new one.',
   inviteCode: 'Enter all 6 characters.',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { PairingPrompt } from '../components/home/PairingPromptCard';
 import { selectPairing } from '../store/pairing/selectors';
-import { selectHasSessionExpired } from '../store/session/selectors';
+import { selectHasSessionExpired, selectIsSignedIn } from '../store/session/selectors';
 import { useAppSelector } from './useAppStore';
 
 /** Returns what Home and Together show in place of the partner. */
@@ -10,12 +10,16 @@ export function usePairingPrompt(): PairingPrompt {
   const navigation = useNavigation();
   const pairing = useAppSelector(selectPairing);
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
+  // Signing out does not end the pairing, so the prompt must not suggest that there is none.
+  const isSignedOutWhilePaired = useAppSelector(
+    (state) => !selectIsSignedIn(state) && state.pairing.current?.status === 'active',
+  );
 
   function openPairing(): void {
     navigation.navigate('Pairing');
   }
 
-  if (hasSessionExpired) {
+  if (hasSessionExpired || isSignedOutWhilePaired) {
     return {
       icon: 'key',
       title: 'You’re signed out',
@@ -27,7 +31,7 @@ export function usePairingPrompt(): PairingPrompt {
     return {
       icon: 'hourglass',
       title: 'Waiting for your partner',
-      message: 'Once they enter your code, you’ll both confirm.',
+      message: 'Once they enter your code, you’ll both be asked to confirm.',
       action: { label: 'Show invite', onPress: openPairing },
     };
   }

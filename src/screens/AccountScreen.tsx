@@ -106,7 +106,7 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
           icon="people"
           tone="partner"
           title="Pairing"
-          value={partnerName ?? 'Not paired'}
+          value={isSignedIn ? (partnerName ?? 'Not paired') : undefined}
           onPress={() => navigation.navigate('Pairing')}
         />
         <ListRow

@@ -21,7 +21,7 @@ export const lightTheme: Theme = {
   },
 };
 
-export const darkTheme: Theme = {
+const darkTheme: Theme = {
   isDark: true,
   colors: darkColors,
   tones: darkTones,

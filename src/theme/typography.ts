@@ -13,7 +13,6 @@ export type FontWeight = keyof typeof fontFamilies;
 const { regular, semibold, bold } = fontFamilies;
 
 export const typography = {
-  hero: { fontFamily: bold, fontSize: 56, lineHeight: 64, letterSpacing: -1.6 },
   display: { fontFamily: bold, fontSize: 40, lineHeight: 48, letterSpacing: -1.2 },
   title: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
   stat: { fontFamily: bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },

@@ -19,6 +19,9 @@ interface CodeFieldProps {
   autoFocus?: boolean;
 }
 
+/** The library's types exclude the platform-specific Latin keyboards. */
+const LATIN_KEYBOARD_TYPE = 'email-address';
+
 /**
  * One invisible input lies over the drawn cells, because one input per cell truncates paste and
  * autofill and gives a screen reader six fields with the same label.
@@ -75,7 +78,7 @@ export function CodeField({
           autoFocus={autoFocus}
           autoCapitalize="characters"
           autoComplete={kind === 'numeric' ? 'one-time-code' : 'off'}
-          keyboardType={kind === 'numeric' ? 'number-pad' : 'default'}
+          keyboardType={kind === 'numeric' ? 'number-pad' : LATIN_KEYBOARD_TYPE}
           caretHidden
           containerStyle={styles.inputContainer}
           textInputStyle={styles.input}

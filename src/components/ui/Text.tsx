@@ -15,14 +15,13 @@ export interface TextProps extends NativeTextProps {
 
 /** Large variants scale less than body text, as they do in the system's own type scale. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  hero: 1.15,
   display: 1.25,
   title: 1.5,
   stat: 1.5,
 };
 
 /** Inter's tabular feature also widens hyphens, so sentences keep proportional numerals. */
-const TABULAR_VARIANTS: TextVariant[] = ['hero', 'display', 'title', 'stat'];
+const TABULAR_VARIANTS: TextVariant[] = ['display', 'title', 'stat'];
 
 export function Text({
   variant = 'body',
