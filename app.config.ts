@@ -18,6 +18,20 @@ const MOTION_USAGE = 'Alongside uses your phone’s motion sensor to count your 
 const WIDGET_LABEL = 'Steps together';
 const WIDGET_DESCRIPTION = 'Today’s progress for you and your partner.';
 
+function validateReleaseSettings(): void {
+  for (const name of ['API_URL', 'TERMS_URL', 'PRIVACY_URL']) {
+    const value = env[name] ?? '';
+    if (!/^https:\/\/\S+$/.test(value)) {
+      throw new Error(
+        `${name} must be an https:// URL in a release build, received "${value}". Set it in .env.`,
+      );
+    }
+  }
+}
+
+// Expo CLI sets this whenever it creates a release bundle, also from Xcode and Gradle.
+if (env.NODE_ENV === 'production') validateReleaseSettings();
+
 /** Returns a privacy manifest entry for data that is used only to run the app. */
 function declareCollectedData(type: string, { isLinkedToUser = true } = {}): CollectedData {
   return {

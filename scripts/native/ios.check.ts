@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { PBXCopyFilesBuildPhase, XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
-import { APP_ID, prebuildProject, SHARED_NATIVE_PACKAGES } from './prebuildProject';
+import { EXAMPLE_SETTINGS } from '../runTool';
+import { prebuildProject, SHARED_NATIVE_PACKAGES } from './prebuildProject';
+
+const { APP_ID } = EXAMPLE_SETTINGS;
+const WATCH_LIBRARY_PATH = '../node_modules/react-native-watch-connectivity';
 
 const project = prebuildProject('ios');
 const { targets } = XcodeProject.open(project.resolvePath('Alongside.xcodeproj/project.pbxproj'))
@@ -153,5 +157,27 @@ describe('the iOS project', () => {
       project.readFile('../node_modules/react-native-health/index.js'),
       /Object\.create\(AppleHealthKit/,
     );
+  });
+
+  it('names the watch library’s pod differently from the system framework', () => {
+    assert.match(
+      project.readFile(`${WATCH_LIBRARY_PATH}/RNWatchConnectivity.podspec`),
+      /s\.name += "RNWatchConnectivity"/,
+    );
+  });
+
+  it('holds a background task while it handles a watch command', () => {
+    assert.match(
+      project.readFile(`${WATCH_LIBRARY_PATH}/ios/WatchConnectivity.mm`),
+      /beginBackgroundTask/,
+    );
+  });
+
+  // Autolinking skips a pod that requires a newer iOS, and the build still succeeds.
+  it('has the deployment target that the billing pod requires', () => {
+    const podfileProperties = JSON.parse(project.readFile('Podfile.properties.json'));
+    const podspec = project.readFile('../modules/store-billing/ios/StoreBilling.podspec');
+
+    assert.equal(podspec.match(/:ios => '(.+)'/)?.[1], podfileProperties['ios.deploymentTarget']);
   });
 });

@@ -2,8 +2,6 @@ import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { createTemporaryDirectory, REPOSITORY_ROOT, runTool } from '../runTool';
 
-export const APP_ID = 'com.example.alongside';
-
 const PREBUILD_INPUTS = [
   'app.config.ts',
   'package.json',
@@ -23,11 +21,9 @@ export interface PrebuiltProject {
 
 function listLinkedPackages(platform: 'ios' | 'android', projectRoot: string): string[] {
   const runAutolinking = (command: string, platformName: string): string =>
-    runTool(
-      'expo-modules-autolinking',
-      [command, '--platform', platformName, '--json'],
-      projectRoot,
-    );
+    runTool('expo-modules-autolinking', [command, '--platform', platformName, '--json'], {
+      cwd: projectRoot,
+    });
   const { modules }: { modules: { packageName: string }[] } = JSON.parse(
     runAutolinking('resolve', platform === 'ios' ? 'apple' : platform),
   );
@@ -45,8 +41,9 @@ export function prebuildProject(platform: 'ios' | 'android'): PrebuiltProject {
   }
   symlinkSync(path.join(REPOSITORY_ROOT, 'node_modules'), path.join(projectRoot, 'node_modules'));
 
-  process.env.APP_ID = APP_ID;
-  runTool('expo', ['prebuild', '--clean', '--no-install', '--platform', platform], projectRoot);
+  runTool('expo', ['prebuild', '--clean', '--no-install', '--platform', platform], {
+    cwd: projectRoot,
+  });
   const linkedPackages = listLinkedPackages(platform, projectRoot);
 
   const resolvePath = (relativePath: string): string =>
