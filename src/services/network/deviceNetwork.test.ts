@@ -29,12 +29,23 @@ it.each([
   expect(await deviceNetwork.isConnected()).toBe(expected);
 });
 
-it('drops events that repeat the connection state', () => {
+it('reports the loss and the return of the connection', () => {
   const { listener, emitState } = subscribeToChanges();
 
-  [WIFI, WIFI, NO_NETWORK, WIFI].forEach((state) => emitState(state));
+  [NO_NETWORK, WIFI].forEach((state) => emitState(state));
 
-  expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+it('reports a reconnection after an outage that only isConnected observed', async () => {
+  const { listener, emitState } = subscribeToChanges();
+  emitState(WIFI);
+  jest.mocked(getNetworkStateAsync).mockResolvedValue(NO_NETWORK);
+  await deviceNetwork.isConnected();
+
+  emitState(WIFI);
+
+  expect(listener.mock.calls).toEqual([[true], [true]]);
 });
 
 it('removes the native listener on unsubscribe', () => {

@@ -9,14 +9,7 @@ function isStateConnected(state: NetworkState): boolean {
 export const deviceNetwork: Network = {
   isConnected: async () => isStateConnected(await getNetworkStateAsync()),
   onChange(listener) {
-    let wasConnected: boolean | undefined;
-    // Android also emits on each change of signal strength or bandwidth.
-    const subscription = addNetworkStateListener((state) => {
-      const isConnected = isStateConnected(state);
-      if (isConnected === wasConnected) return;
-      wasConnected = isConnected;
-      listener(isConnected);
-    });
+    const subscription = addNetworkStateListener((state) => listener(isStateConnected(state)));
     return () => subscription.remove();
   },
 };
