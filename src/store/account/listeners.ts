@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { localDataErased, sessionEnded, storeRestored } from '../events';
+import { allRoutesDeleted, routeDeleted } from '../routes/slice';
 import { selectHasSessionExpired } from '../session/selectors';
 import type { AppStartListening } from '../types';
 import { completeAccountDeletion } from './deletion';
@@ -15,8 +16,9 @@ export function addAccountListeners(startListening: AppStartListening): void {
     },
   });
 
+  // The last export remains in the cache, and may hold the deleted routes.
   startListening({
-    actionCreator: localDataErased,
+    matcher: isAnyOf(localDataErased, allRoutesDeleted, routeDeleted),
     effect: (_action, { extra: { fileSharing } }) => fileSharing.deleteFiles(),
   });
 }
