@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -9,6 +9,7 @@ import { ErrorBoundary } from './components/recovery/ErrorBoundary';
 import { showToast, ToastProvider } from './components/ui';
 import { ServicesContext } from './contexts/ServicesContext';
 import { useAppStateEvents } from './hooks/useAppStateEvents';
+import { useRestoration } from './hooks/useRestoration';
 import { AppNavigation } from './navigation/AppNavigation';
 import { RecoveryScreen } from './screens/RecoveryScreen';
 import type { Services } from './services/Services';
@@ -31,7 +32,6 @@ function AppContent({ runtime, services }: AppProps): ReactElement {
     [runtime],
   );
   useAppStateEvents();
-  useEffect(() => hideSplashScreen(), []);
 
   return (
     <ErrorBoundary onError={services.crashReporter.reportError} Fallback={RecoveryScreen}>
@@ -42,12 +42,13 @@ function AppContent({ runtime, services }: AppProps): ReactElement {
 
 export function App({ runtime, services }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
-  const [isRestored, setIsRestored] = useState(false);
+  const { status, retryRestoration } = useRestoration(runtime);
+  const isReady = status !== 'pending' && (areFontsLoaded || fontError !== null);
   useEffect(() => {
-    void runtime.waitUntilRestored().then(() => setIsRestored(true));
-  }, [runtime]);
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
 
-  if (!isRestored || !(areFontsLoaded || fontError)) return null;
+  if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -55,7 +56,11 @@ export function App({ runtime, services }: AppProps): ReactElement | null {
           <ServicesContext value={services}>
             <ToastProvider>
               <StatusBar style="auto" />
-              <AppContent runtime={runtime} services={services} />
+              {status === 'restored' ? (
+                <AppContent runtime={runtime} services={services} />
+              ) : (
+                <RecoveryScreen onRetry={retryRestoration} />
+              )}
             </ToastProvider>
           </ServicesContext>
         </Provider>

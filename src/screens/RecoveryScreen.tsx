@@ -8,7 +8,7 @@ export function RecoveryScreen({ onRetry }: FallbackProps): ReactElement {
       <EmptyState
         icon="bandage"
         title="Alongside tripped"
-        message="Something went wrong on that screen. Your steps and walks are still on this phone."
+        message="Your steps and walks are still on this phone. If this keeps happening, restart your phone."
         action={{ label: 'Back to Alongside', onPress: onRetry }}
       />
     </Screen>

@@ -15,7 +15,6 @@ import { addPartnerLocationListeners } from './partnerLocation/listeners';
 import { addProfileListeners } from './profile/listeners';
 import { addRoutesListeners } from './routes/listeners';
 import { addSessionListeners } from './session/listeners';
-import { addStepHistoryListeners } from './stepHistory/listeners';
 import { addStepsListeners } from './steps/listeners';
 import { addStrideListeners } from './stride/listeners';
 import type { AppStartListening } from './types';
@@ -38,7 +37,6 @@ export function addListeners(startListening: AppStartListening): void {
   addProfileListeners(startListening);
   addRoutesListeners(startListening);
   addSessionListeners(startListening);
-  addStepHistoryListeners(startListening);
   addStepsListeners(startListening);
   addStrideListeners(startListening);
 }

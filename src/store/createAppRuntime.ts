@@ -1,12 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
+import type { Persistor } from 'redux-persist';
 import type { Services } from '../services/Services';
 import { addListeners } from './addListeners';
 import { updateCurrentTimeIfDue } from './clock/thunks';
 import { toastRequested } from './events';
 import { restoreStore } from './lifecycle';
 import { handleLocationFixes } from './location/tasks';
-import { createSlicePersister } from './persistence';
+import { createPersistence } from './persistence';
 import { createRootReducer } from './rootReducer';
 import type { AppDispatch, AppStartListening, AppStore, AppThunk, RootState } from './types';
 
@@ -14,7 +14,11 @@ import type { AppDispatch, AppStartListening, AppStore, AppThunk, RootState } fr
 export interface AppRuntime {
   store: AppStore;
   startListening: AppStartListening;
-  waitUntilRestored(): Promise<void>;
+  /**
+   * Rejects while storage is unreadable, as it is before an iPhone's first unlock. The next call,
+   * or the next task, tries again.
+   */
+  waitUntilRestored(): Promise<unknown>;
   /** Runs `thunk` on the restored store and resolves once the resulting state is stored. */
   runTask(thunk: AppThunk<unknown>): Promise<void>;
 }
@@ -39,8 +43,9 @@ export function createAppRuntime(services: Services): AppRuntime {
     store.dispatch(toastRequested({ message: STORAGE_ERROR_MESSAGE, tone: 'error' }));
   }
 
+  const { persistSlice, rehydrateStore } = createPersistence(services.storage, handleWriteError);
   const store: AppStore = configureStore({
-    reducer: createRootReducer(createSlicePersister(services.storage, handleWriteError)),
+    reducer: createRootReducer(persistSlice),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
@@ -50,14 +55,24 @@ export function createAppRuntime(services: Services): AppRuntime {
       }).prepend(listeners.middleware),
   });
 
-  let resolveRehydration: () => void;
-  const restoration = new Promise<void>((resolve) => {
-    resolveRehydration = resolve;
-  }).then(() => store.dispatch(restoreStore()));
-  const persistor = persistStore(store, null, () => resolveRehydration());
+  async function restoreState(): Promise<Persistor> {
+    const persistor = await rehydrateStore(store);
+    await store.dispatch(restoreStore());
+    return persistor;
+  }
+
+  let restoration: Promise<Persistor> | null = null;
+  function ensureRestored(): Promise<Persistor> {
+    restoration ??= restoreState().catch((error: unknown) => {
+      restoration = null;
+      throw error;
+    });
+    return restoration;
+  }
+  ensureRestored().catch((error: unknown) => services.crashReporter.reportError(error));
 
   async function runTask(thunk: AppThunk<unknown>): Promise<void> {
-    await restoration;
+    const persistor = await ensureRestored();
     store.dispatch(updateCurrentTimeIfDue());
     try {
       await store.dispatch(thunk);
@@ -70,7 +85,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   return {
     store,
     startListening: listeners.startListening,
-    waitUntilRestored: () => restoration,
+    waitUntilRestored: ensureRestored,
     runTask,
   };
 }

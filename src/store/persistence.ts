@@ -1,5 +1,12 @@
-import type { Reducer } from '@reduxjs/toolkit';
-import { createMigrate, persistReducer, type MigrationManifest, type Storage } from 'redux-persist';
+import type { Reducer, Store } from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  persistReducer,
+  persistStore,
+  type MigrationManifest,
+  type Persistor,
+  type Storage,
+} from 'redux-persist';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
 
 export interface SlicePersistence<State> {
@@ -16,46 +23,59 @@ export type PersistSlice = <State>(
   persistence: SlicePersistence<State>,
 ) => Reducer<State>;
 
-/**
- * After a failed read, redux-persist continues from the initial state and would write it over the
- * stored value. The returned storage rejects writes to such a key until the next launch.
- */
-function protectUnreadKeys(storage: KeyValueStorage): Storage {
-  const readKeys = new Set<string>();
-  return {
-    async getItem(key: string) {
-      const value = await storage.getItem(key);
-      readKeys.add(key);
-      return value;
-    },
-    async setItem(key: string, value: string) {
-      if (!readKeys.has(key)) {
-        throw new Error(`Storage key "${key}" is not written because its read failed`);
-      }
-      await storage.setItem(key, value);
-    },
-    removeItem: (key: string) => storage.removeItem(key),
-  };
+interface Persistence {
+  /** Gives the slice its own storage key, so that a write costs only the size of that slice. */
+  persistSlice: PersistSlice;
+  /** Rejects, and changes neither `store` nor storage, unless every slice can be read. */
+  rehydrateStore(store: Store): Promise<Persistor>;
 }
 
-/** Each slice has its own storage key, so that a write costs only the size of that slice. */
-export function createSlicePersister(
+const KEY_PREFIX = 'persist:';
+
+/**
+ * All slices are read before redux-persist starts. After a failed read of its own, it would
+ * continue from the initial state and write that over the stored value.
+ */
+export function createPersistence(
   storage: KeyValueStorage,
   onWriteError: (error: Error) => void,
-): PersistSlice {
-  const protectedStorage = protectUnreadKeys(storage);
-  return <State>(key: string, reducer: Reducer<State>, persistence: SlicePersistence<State>) =>
-    persistReducer(
-      {
-        key,
-        storage: protectedStorage,
-        version: persistence.version,
-        migrate: createMigrate(persistence.migrations),
-        blacklist: persistence.excludedFields,
-        writeFailHandler: onWriteError,
-        // The default timeout of 5 s treats a slow read as empty storage.
-        timeout: 0,
-      },
-      reducer,
-    ) as unknown as Reducer<State>;
+): Persistence {
+  const storageKeys: string[] = [];
+  let preloadedValues = new Map<string, string | null>();
+  const preloadedStorage: Storage = {
+    getItem: async (key: string) => preloadedValues.get(key),
+    setItem: (key: string, value: string) => storage.setItem(key, value),
+    removeItem: (key: string) => storage.removeItem(key),
+  };
+
+  return {
+    persistSlice<State>(
+      key: string,
+      reducer: Reducer<State>,
+      persistence: SlicePersistence<State>,
+    ) {
+      storageKeys.push(KEY_PREFIX + key);
+      return persistReducer(
+        {
+          key,
+          keyPrefix: KEY_PREFIX,
+          storage: preloadedStorage,
+          version: persistence.version,
+          migrate: createMigrate(persistence.migrations),
+          blacklist: persistence.excludedFields,
+          writeFailHandler: onWriteError,
+          // The default timeout of 5 s treats a slow migration as empty storage.
+          timeout: 0,
+        },
+        reducer,
+      ) as unknown as Reducer<State>;
+    },
+
+    async rehydrateStore(store) {
+      preloadedValues = new Map(await storage.multiGet(storageKeys));
+      return new Promise((resolve) => {
+        const persistor = persistStore(store, null, () => resolve(persistor));
+      });
+    },
+  };
 }
