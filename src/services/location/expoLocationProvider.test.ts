@@ -159,3 +159,14 @@ it('resolves getCurrentFix to null when the position is unavailable', async () =
 
   expect(await provider.getCurrentFix()).toBeNull();
 });
+
+it('resolves getCurrentFix to null when the system does not answer for 10 seconds', async () => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  const handleFix = jest.fn();
+
+  void provider.getCurrentFix().then(handleFix);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(handleFix).toHaveBeenCalledWith(null);
+});

@@ -7,6 +7,7 @@ import type { LocationProvider } from './LocationProvider';
 export const LOCATION_TASK_NAME = 'alongside-location';
 
 const MAX_DELIVERY_DELAY_MS = 60_000;
+const CURRENT_FIX_TIMEOUT_MS = 10_000;
 
 const COMMON_OPTIONS = {
   // A distance filter or an automatic pause would silence a walker who stands still.
@@ -74,6 +75,23 @@ async function getPermission(): Promise<LocationPermission> {
   };
 }
 
+/**
+ * The native request rejects without permission, with Location Services off, and without a signal.
+ * It has no timeout, and one that never settles would block every later publish.
+ */
+function getCurrentFix(): Promise<LocationFix | null> {
+  return new Promise((resolve) => {
+    const timeout = setTimeout(() => resolve(null), CURRENT_FIX_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: false,
+    })
+      .then((location) => resolve(convertToFix(location)))
+      .catch(() => resolve(null))
+      .finally(() => clearTimeout(timeout));
+  });
+}
+
 export const expoLocationProvider: LocationProvider = {
   getPermission,
 
@@ -112,10 +130,5 @@ export const expoLocationProvider: LocationProvider = {
     }
   },
 
-  // The request rejects without permission, with Location Services off, and without a signal.
-  getCurrentFix: () =>
-    Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Balanced,
-      mayShowUserSettingsDialog: false,
-    }).then(convertToFix, () => null),
+  getCurrentFix,
 };
