@@ -21,9 +21,14 @@ export async function createWalker() {
   return { app, backend };
 }
 
+export async function createUnsharedWalker() {
+  const walker = await createWalker();
+  walker.app.dispatch(startStride());
+  return walker;
+}
+
 export async function createSharingWalker(level = 'approximate') {
-  const { app, backend } = await createWalker();
-  app.dispatch(startStride());
+  const { app, backend } = await createUnsharedWalker();
   await app.dispatch(setStrideLevel(level));
   await advanceTime();
   return { app, backend };
@@ -41,6 +46,25 @@ export async function skipTime(app: TestStore, durationMs: number) {
   app.services.clock.advanceTime(durationMs);
   await app.services.location.flushFixes();
   await advanceTime(3000);
+}
+
+/** Lets the server apply each upgrade, and delays its response by `delayMs`. */
+export function delayUpgradeResponses(app: TestStore, delayMs: number) {
+  app.services.transport.http.interceptors.response.use(async (response) => {
+    const { method, url } = response.config;
+    if (method === 'put' && url === '/consent') {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+    }
+    return response;
+  });
+}
+
+/** Drops every other write until the next launch, as when the process ends between two writes. */
+export async function storeOnlySlice({ services: { storage } }: TestStore, sliceName: string) {
+  await advanceTime(1000);
+  const { setItem } = storage;
+  storage.setItem = async (key, value) =>
+    key === `persist:${sliceName}` ? setItem(key, value) : undefined;
 }
 
 export function getSharingStatus(app: TestStore) {

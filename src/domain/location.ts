@@ -28,6 +28,10 @@ export type PermissionScope = 'foreground' | 'always';
 /** `stride` samples often enough to trace a route; `continuous` saves power. */
 export type TrackingMode = 'stride' | 'continuous';
 
+export function isModePermitted(permission: LocationPermission, mode: TrackingMode): boolean {
+  return isLocationGranted(permission, mode === 'continuous' ? 'always' : 'foreground');
+}
+
 /** Also false for a fix from the future, which remains after the device clock is set back. */
 export function isFixRecent(fix: LocationFix | null, time: number, maxAgeMs: number): boolean {
   return fix !== null && Math.abs(time - fix.time) <= maxAgeMs;

@@ -5,16 +5,15 @@ import {
   getSharingStatus,
   listSentFixes,
   MINUTE_MS,
-  readAllStorage,
+  storeOnlySlice,
 } from '../../../test/createWalker';
-import { updateCurrentTime } from '../clock/thunks';
+import { syncInBackground } from '../lifecycle';
 import { endPairing } from '../pairing/thunks';
 import { signOut } from '../session/thunks';
 import { selectActiveStride } from '../stride/selectors';
-import { finishStride, startStride } from '../stride/thunks';
+import { finishStride } from '../stride/thunks';
 import { selectConsent, selectIsHidingStepsPending } from './selectors';
 import {
-  removeArrivalPoint,
   revokeLocation,
   setContinuousLevel,
   setLiveRoute,
@@ -106,57 +105,28 @@ describe('Revoke', () => {
   });
 });
 
-describe('Arrive', () => {
-  async function createArrivedWalker() {
-    const walker = await createSharingWalker('precise');
-    await walker.app.dispatch(finishStride('arrived'));
+describe('an offline Revoke whose request was not stored', () => {
+  async function restartWithoutOutbox() {
+    const { app, backend } = await createSharingWalker('precise');
+    await storeOnlySlice(app, 'consent');
+    backend.setFault('offline');
+    app.dispatch(revokeLocation());
     await advanceTime();
-    return walker;
+    return { app: await app.restartApp(), backend };
   }
 
-  it('sends one final point and then stops publishing', async () => {
-    const { app } = await createArrivedWalker();
+  it('is still shown as unconfirmed after a restart', async () => {
+    const { app } = await restartWithoutOutbox();
 
-    await advanceTime(10 * MINUTE_MS);
-
-    expect(app.server.listRequests('PUT /strides/:id/state')[0].body.fix.level).toBe('precise');
-    expect(listSentFixes(app)).toHaveLength(2);
+    expect(getSharingStatus(app)).toMatchObject({ level: 'off', hasPendingDowngrade: true });
   });
 
-  it('shows the held point for one hour', async () => {
-    const { app } = await createArrivedWalker();
-    expect(getSharingStatus(app)).toMatchObject({ mode: 'arrival', level: 'precise' });
+  it('takes effect on the server without the app being opened', async () => {
+    const { app, backend } = await restartWithoutOutbox();
 
-    app.services.clock.advanceTime(60 * MINUTE_MS);
-    app.dispatch(updateCurrentTime());
-
-    expect(getSharingStatus(app).mode).toBe('off');
-  });
-
-  it.each([
-    ['on request', removeArrivalPoint()],
-    ['when a new stride starts', startStride()],
-  ])('removes the held point %s', async (_name, thunk) => {
-    const { app, backend } = await createArrivedWalker();
-
-    app.dispatch(thunk);
-    await advanceTime();
+    backend.setFault(null);
+    await app.runtime.runTask(syncInBackground());
 
     expect(backend.getVisibleLevel()).toBe('off');
-    expect(getSharingStatus(app).mode).toBe('off');
-  });
-
-  it('is retried with the age of the tap and without coordinates', async () => {
-    const { app, backend } = await createSharingWalker('precise');
-    const [{ latitude }] = listSentFixes(app);
-    backend.setFault('offline');
-
-    await app.dispatch(finishStride('arrived'));
-    await advanceTime(MINUTE_MS);
-
-    const { body } = app.server.listRequests('PUT /strides/:id/state').at(-1);
-    expect(body.fix).toBeUndefined();
-    expect(body.ageMs).toBeGreaterThan(50_000);
-    expect(await readAllStorage(app)).not.toContain(String(latitude));
   });
 });

@@ -1,5 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { appForegrounded, resourceChanged, signedIn, socketConnected } from '../events';
+import {
+  appForegrounded,
+  clockTicked,
+  resourceChanged,
+  signedIn,
+  socketConnected,
+} from '../events';
 import { publishAttempted } from '../location/slice';
 import { requestDelivered, requestRejected } from '../outbox/slice';
 import type { AppStartListening } from '../types';
@@ -15,14 +21,16 @@ export function addConsentListeners(startListening: AppStartListening): void {
 
   // Entitlement expiry also arrives this way, because only the server can rule out a renewal.
   startListening({
-    predicate: (action, state) =>
+    predicate: (action, state, previousState) =>
       isReconnectEvent(action) ||
       (resourceChanged.match(action) && action.payload === 'consent') ||
       (requestDelivered.match(action) && action.payload.item.priority === 'downgrade') ||
       // After a refused location downgrade, a timer reloads, so that a repeated refusal cannot loop.
       (requestRejected.match(action) && action.payload.item.kind !== LOCATION_DOWNGRADE_KIND) ||
       // A continuous point replaces the held arrival.
-      (publishAttempted.match(action) && selectArrival(state) !== null),
+      (publishAttempted.match(action) && selectArrival(state) !== null) ||
+      // A device clock that is set ahead expires the arrival before the server does.
+      (clockTicked.match(action) && selectArrival(state) !== selectArrival(previousState)),
     effect: (_action, { dispatch }) => dispatch(fetchConsent()),
   });
 }

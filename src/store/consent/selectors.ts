@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { millisecondsInHour } from 'date-fns/constants';
-import { isLocationGranted } from '../../domain/location';
+import { isModePermitted } from '../../domain/location';
 import {
   getGrant,
   type Consent,
@@ -54,22 +54,26 @@ export function selectIsConsentSettled(state: RootState): boolean {
   return selectPendingDowngrades(state).length === 0 && !state.consent.pendingUpgrade?.isSent;
 }
 
+/** Returns whether a location downgrade was refused, or lost because the outbox was not stored. */
+export function selectHasDroppedDowngrade(state: RootState): boolean {
+  return state.consent.unconfirmedDowngradeIds.length > 0 && selectIsConsentSettled(state);
+}
+
 export function selectIsPointFrozen(state: RootState): boolean {
   return selectConsent(state).isPaused && !state.consent.isFirstPointPending;
 }
 
 export function selectHasSharingPermission(state: RootState): boolean {
-  const scope = selectGrant(state)?.mode === 'continuous' ? 'always' : 'foreground';
-  return isLocationGranted(state.location.permission, scope);
+  return isModePermitted(state.location.permission, selectGrant(state)?.mode ?? 'stride');
 }
 
 function selectHasPendingDowngrade(state: RootState): boolean {
-  const { hasRejectedDowngrade, wasSharingAtDisconnect } = state.consent;
+  const { unconfirmedDowngradeIds, wasSharingAtDisconnect } = state.consent;
   const isDisconnectPending =
     selectIsSignOutPending(state) || selectPendingDowngrades(state).length > 0;
   return (
     selectPendingItems(state, LOCATION_DOWNGRADE_KIND).length > 0 ||
-    hasRejectedDowngrade ||
+    unconfirmedDowngradeIds.length > 0 ||
     (wasSharingAtDisconnect && isDisconnectPending)
   );
 }

@@ -71,6 +71,17 @@ describe('a refused publish', () => {
     expect(selectConsentNotice(app.getState())).toBe('sharingStopped');
   });
 
+  it('does not say that sharing has stopped while continuous sharing remains', async () => {
+    const { app, backend } = await createSharingWalker();
+    await app.dispatch(setContinuousLevel('precise'));
+
+    backend.updateConsent({ stride: null });
+    await advanceTime(30_000);
+
+    expect(getSharingStatus(app)).toMatchObject({ mode: 'continuous', level: 'precise' });
+    expect(selectConsentNotice(app.getState())).toBeNull();
+  });
+
   it('ends sharing on both sides if no newer consent explains the 403', async () => {
     const { app, backend } = await createSharingWalker();
 

@@ -2,6 +2,7 @@ import { ignoreApiError } from '../../api/ApiError';
 import type { ApiSchemas } from '../../api/types';
 import {
   findExceededLimits,
+  getGrant,
   limitConsent,
   NO_LOCATION_SHARING,
   requiresPlus,
@@ -43,7 +44,8 @@ function convertToArrival({ stride }: ConsentView, time: number): Arrival | null
 function getNotice(previous: Consent, next: Consent, view: ConsentView): ConsentNotice | null {
   const { strideLevel, continuousLevel } = next;
   if (!findExceededLimits(previous, { strideLevel, continuousLevel })) return null;
-  return view.plusExpiredAt && requiresPlus(previous) ? 'plusExpired' : 'sharingStopped';
+  if (view.plusExpiredAt && requiresPlus(previous)) return 'plusExpired';
+  return getGrant(next) ? null : 'sharingStopped';
 }
 
 /** Lowers each side to the other, so that neither shares a location that the other does not. */
@@ -99,7 +101,7 @@ export function handlePublishRefusal(refusedVersion: number): AppThunk<Promise<v
   return async (dispatch, getState) => {
     await dispatch(fetchConsent());
     if (getState().consent.version !== refusedVersion) return;
-    dispatch(lowerConsent(NO_LOCATION_SHARING));
     dispatch(noticeRaised('sharingStopped'));
+    dispatch(lowerConsent(NO_LOCATION_SHARING));
   };
 }

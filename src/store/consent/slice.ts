@@ -1,4 +1,10 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  isAnyOf,
+  type Action,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Publication } from '../../domain/sharedPoint';
 import {
   getGrant,
@@ -9,13 +15,16 @@ import {
   type SharingLevel,
 } from '../../domain/sharing';
 import { localDataErased, pairingEnded, sessionEnded, signedIn } from '../events';
-import { requestEnqueued, requestRejected } from '../outbox/slice';
+import { requestDelivered, requestEnqueued } from '../outbox/slice';
 import type { SlicePersistence } from '../persistence';
 
 export const LOCATION_DOWNGRADE_KIND = 'locationDowngrade';
 export const STEPS_DOWNGRADE_KIND = 'stepsDowngrade';
 
-/** Why consent was lowered without an action of the walker. */
+/** Shorter than every publish interval, so `sequence` normally follows the clock. */
+const SEQUENCE_UNIT_MS = 10_000;
+
+/** Why consent was lowered without an action of the walker. `sharingStopped` leaves no grant. */
 export type ConsentNotice = 'plusExpired' | 'sharingStopped';
 
 /** A finished stride whose final point the server still holds. */
@@ -45,7 +54,8 @@ export interface ConsentState {
   /** Counts local changes, so that the response to an earlier request can be discarded. */
   revision: number;
   pendingUpgrade: PendingUpgrade | null;
-  hasRejectedDowngrade: boolean;
+  /** Undelivered location downgrades, including those that the outbox has dropped or lost. */
+  unconfirmedDowngradeIds: string[];
   /** Whether the partner could see a location when the session or the pairing ended. */
   wasSharingAtDisconnect: boolean;
   arrival: Arrival | null;
@@ -66,7 +76,7 @@ const initialState: ConsentState = {
   version: null,
   revision: 0,
   pendingUpgrade: null,
-  hasRejectedDowngrade: false,
+  unconfirmedDowngradeIds: [],
   wasSharingAtDisconnect: false,
   arrival: null,
   publication: null,
@@ -80,6 +90,13 @@ function setConsent(state: ConsentState, consent: Consent): void {
   Object.assign(state.current, consent);
   if (!getGrant(consent)) state.publication = null;
 }
+
+function isSessionLoss(action: Action): boolean {
+  return sessionEnded.match(action) && action.payload.reason === 'unauthorized';
+}
+
+/** The server refused the pending upgrade or did not answer. */
+export const upgradeFailed = createAction('consent/upgradeFailed');
 
 const slice = createSlice({
   name: 'consent',
@@ -132,13 +149,20 @@ const slice = createSlice({
       state.version = payload.version;
       state.arrival = payload.arrival;
       state.notice = payload.notice ?? state.notice;
-      state.hasRejectedDowngrade = false;
+      state.unconfirmedDowngradeIds = [];
       state.wasSharingAtDisconnect = false;
     },
-    publicationCreated(state, { payload }: PayloadAction<Publication | null>) {
-      state.publication = payload;
-      state.sequence += 1;
-      if (payload) state.isFirstPointPending = false;
+    publicationCreated(
+      state,
+      { payload }: PayloadAction<{ publication: Publication | null; time: number }>,
+    ) {
+      const { publication, time } = payload;
+      state.publication = publication;
+      // A counter alone would repeat after a lost write, and the server ignores a repeated value.
+      state.sequence = Math.max(state.sequence + 1, Math.floor(time / SEQUENCE_UNIT_MS));
+      if (publication) state.isFirstPointPending = false;
+      // A continuous point replaces the arrival on the server even if its response is lost.
+      if (state.arrival && publication?.point.level === 'precise') state.arrival.level = 'precise';
     },
     preferredLevelChanged(state, { payload }: PayloadAction<SharingLevel>) {
       state.preferredLevel = payload;
@@ -156,24 +180,30 @@ const slice = createSlice({
         if (item.priority !== 'downgrade') return;
         state.version = null;
         state.revision += 1;
+        if (item.kind === LOCATION_DOWNGRADE_KIND) state.unconfirmedDowngradeIds.push(item.id);
       })
-      .addCase(requestRejected, (state, { payload: { item } }) => {
-        if (item.kind === LOCATION_DOWNGRADE_KIND) state.hasRejectedDowngrade = true;
+      .addCase(requestDelivered, (state, { payload: { item } }) => {
+        if (item.kind !== LOCATION_DOWNGRADE_KIND) return;
+        state.unconfirmedDowngradeIds = state.unconfirmedDowngradeIds.filter(
+          (id) => id !== item.id,
+        );
       })
       .addCase(signedIn, (state, { payload: { accountId, previousAccountId } }) =>
         previousAccountId === null || previousAccountId === accountId ? state : initialState,
       )
       .addCase(localDataErased, () => initialState)
       // The server revokes location in the transaction that ends a session or a pairing.
-      .addMatcher(isAnyOf(sessionEnded, pairingEnded), (state) => ({
+      .addMatcher(isAnyOf(sessionEnded, pairingEnded), (state, action) => ({
         ...initialState,
         current: limitConsent(state.current, NO_LOCATION_SHARING),
         revision: state.revision + 1,
         wasSharingAtDisconnect:
           state.wasSharingAtDisconnect ||
           getGrant(state.current) !== null ||
-          state.arrival !== null,
+          state.arrival !== null ||
+          state.unconfirmedDowngradeIds.length > 0,
         preferredLevel: state.preferredLevel,
+        notice: isSessionLoss(action) && getGrant(state.current) ? 'sharingStopped' : null,
       }));
   },
 });

@@ -51,5 +51,10 @@ export function setShareSteps(shareSteps: boolean): ConsentThunk {
 }
 
 export function resumeSharing(): ConsentThunk {
-  return changeConsent({ isPaused: false });
+  return async (dispatch, getState) => {
+    // An upgrade that began during the pause would be confirmed as paused, so it is sent again.
+    const { current, pendingUpgrade } = getState().consent;
+    if (!current.isPaused && !pendingUpgrade) return 'applied';
+    return dispatch(upgradeConsent({ isPaused: false }));
+  };
 }

@@ -1,7 +1,9 @@
 import { advanceTime, createTestStore } from '../../../test/createTestStore';
 import {
   createSharingWalker,
+  createUnsharedWalker,
   createWalker,
+  delayUpgradeResponses,
   getSharingStatus,
   listLocationRequests,
   listSentFixes,
@@ -19,22 +21,6 @@ import {
   setLiveRoute,
   setStrideLevel,
 } from './thunks';
-
-async function createUnsharedWalker() {
-  const walker = await createWalker();
-  walker.app.dispatch(startStride());
-  return walker;
-}
-
-/** Lets the server apply each upgrade, and holds its response back for `delayMs`. */
-function delayUpgradeResponses(app, delayMs) {
-  app.services.transport.http.interceptors.response.use(async (response) => {
-    const { method, url } = response.config;
-    if (method === 'put' && url === '/consent')
-      await new Promise((resolve) => setTimeout(resolve, delayMs));
-    return response;
-  });
-}
 
 describe('opt-in', () => {
   it('starts the next stride Off after a shared one', async () => {
@@ -101,6 +87,29 @@ describe('an upgrade without a prompt answer', () => {
 
     expect(getSharingStatus(app).pendingUpgrade).toEqual({ strideLevel: 'precise' });
     expect(listSentFixes(app)).toEqual([]);
+  });
+
+  it('starts location updates at once, while the screen is still unlocked', async () => {
+    const { app } = await createUnsharedWalker();
+    delayUpgradeResponses(app, 8000);
+
+    void app.dispatch(setStrideLevel('precise'));
+    await advanceTime();
+
+    expect(app.services.location.getTrackingMode()).toBe('stride');
+  });
+
+  it('is still applied if Resume is tapped meanwhile', async () => {
+    const { app, backend } = await createUnsharedWalker();
+    app.dispatch(pauseStride());
+    delayUpgradeResponses(app, 2000);
+    void app.dispatch(setStrideLevel('precise'));
+    await advanceTime();
+
+    void app.dispatch(resumeStride());
+    await advanceTime(5000);
+
+    expect(backend.consent.stride).toMatchObject({ level: 'precise', state: 'active' });
   });
 
   it('is not queued while offline', async () => {

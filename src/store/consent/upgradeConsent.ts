@@ -14,7 +14,13 @@ import type { AppThunk, RootState } from '../types';
 import { cancelUpgrade } from './downgrades';
 import { selectConsent } from './selectors';
 import { convertToConsent, loadConsent } from './serverConsent';
-import { upgradeConfirmed, upgradeSent, upgradeStarted, type Upgrade } from './slice';
+import {
+  upgradeConfirmed,
+  upgradeFailed,
+  upgradeSent,
+  upgradeStarted,
+  type Upgrade,
+} from './slice';
 
 const RESULTS_BY_ERROR_CODE: Record<string, ConsentResult> = {
   [NO_RESPONSE]: 'offline',
@@ -103,6 +109,7 @@ export function upgradeConsent(changes: Partial<Consent>): AppThunk<Promise<Cons
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (!isUpgradePending(getState(), id)) return 'superseded';
+      dispatch(upgradeFailed());
       return RESULTS_BY_ERROR_CODE[error.code] ?? 'failed';
     } finally {
       if (isUpgradePending(getState(), id)) dispatch(cancelUpgrade());

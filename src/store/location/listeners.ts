@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { isFixRecent } from '../../domain/location';
 import { selectIsForeground } from '../connection/selectors';
-import { selectGrant } from '../consent/selectors';
+import { selectGrant, selectHasDroppedDowngrade } from '../consent/selectors';
 import { consentReceived, upgradeConfirmed } from '../consent/slice';
 import { appForegrounded, clockTicked, socketConnected, storeRestored } from '../events';
 import { selectIsRecordingRoute } from '../stride/selectors';
@@ -16,7 +16,7 @@ const SHARING_SYNC_INTERVAL_MS = 5_000;
 const UPDATE_TIMEOUT_MS = 15_000;
 
 function selectNeedsSharingSync(state: RootState): boolean {
-  return selectGrant(state) !== null || state.consent.hasRejectedDowngrade;
+  return selectGrant(state) !== null || selectHasDroppedDowngrade(state);
 }
 
 export function addLocationListeners(startListening: AppStartListening): void {

@@ -26,13 +26,13 @@ export function createOutgoingFix(): AppThunk<ApiSchemas['LocationFix'] | null> 
     const grant = selectGrant(state);
     const fix = selectPublishableFix(state, time);
     if (!grant || !fix) {
-      dispatch(publicationCreated(null));
+      dispatch(publicationCreated({ publication: null, time }));
       return null;
     }
     const maxLevel = selectLocationPermission(state).isPrecise ? grant.level : 'approximate';
     const previousCell = state.consent.publication?.cell ?? null;
     const publication = createPublication(fix, maxLevel, previousCell, Math.random());
-    dispatch(publicationCreated(publication));
+    dispatch(publicationCreated({ publication, time }));
     const { lat, lng, accuracyM, level } = publication.point;
     const ageMs = Math.max(0, Math.round(time - fix.time));
     return { latitude: lat, longitude: lng, accuracyM, level, ageMs };

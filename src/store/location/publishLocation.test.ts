@@ -8,6 +8,7 @@ import {
   listSentFixes,
   MINUTE_MS,
   moveWalker,
+  storeOnlySlice,
 } from '../../../test/createWalker';
 import { openApp } from '../../../test/sessions';
 import { offsetCoordinates } from '../../domain/coordinates';
@@ -142,6 +143,30 @@ describe('failures', () => {
 
     expect(backend.getStoredFix()).toBeNull();
     expect(getSharingStatus(app).failure).toBe('noPermission');
+  });
+
+  it('replaces a precise continuous point within seconds when the system reduces accuracy', async () => {
+    const { app, backend } = await createWalker();
+    await app.dispatch(setContinuousLevel('precise'));
+    await advanceTime();
+
+    app.services.location.setPermission({ isPrecise: false });
+    await openApp(app);
+    await advanceTime(5000);
+
+    expect(backend.getStoredFix().level).toBe('approximate');
+  });
+
+  it('keeps the sequence increasing after a restart that lost the latest writes', async () => {
+    const { app } = await createSharingWalker();
+    await storeOnlySlice(app, 'stride');
+    await advanceTime(3 * MINUTE_MS);
+
+    await app.restartApp(MINUTE_MS);
+    await advanceTime(1000);
+
+    const [previous, latest] = app.server.listRequests('PUT /location').slice(-2);
+    expect(latest.body.sequence).toBeGreaterThan(previous.body.sequence);
   });
 
   it('asks a silent provider for the position instead of reporting no fix', async () => {

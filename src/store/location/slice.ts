@@ -44,6 +44,9 @@ const slice = createSlice({
   initialState,
   reducers: {
     permissionRead(state, { payload }: PayloadAction<LocationPermission>) {
+      const { status, isPrecise } = state.permission;
+      // The partner must not keep a point that the new permission excludes until the next interval.
+      if (payload.status !== status || payload.isPrecise !== isPrecise) state.lastAttempt = null;
       Object.assign(state.permission, payload);
     },
     fixesReceived(state, { payload: fixes }: PayloadAction<LocationFix[]>) {

@@ -1,25 +1,28 @@
 import type { LocationFix } from '../../domain/location';
 import { selectIsForeground } from '../connection/selectors';
+import { selectHasDroppedDowngrade } from '../consent/selectors';
 import { fetchConsent } from '../consent/serverConsent';
 import { selectPendingDowngrades } from '../outbox/selectors';
 import { flushOutbox } from '../outbox/thunks';
-import { recordStrideFixes, refreshStrideSteps } from '../stride/progress';
+import {
+  BACKGROUND_STEP_REFRESH_INTERVAL_MS,
+  recordStrideFixes,
+  refreshStrideSteps,
+} from '../stride/progress';
 import { selectOpenRecord } from '../stride/selectors';
 import type { AppThunk } from '../types';
 import { publishLocation } from './publishLocation';
 import { selectTrackingMode } from './selectors';
 import { fixesReceived } from './slice';
 
-const BACKGROUND_STEP_REFRESH_INTERVAL_MS = 15_000;
-
 /** Delivers unconfirmed downgrades first, and then a point if one is due. */
 export function syncSharing(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    if (selectHasDroppedDowngrade(getState())) await dispatch(fetchConsent());
     // The outbox retries on a timer, and Android runs no timers in the background.
     if (!selectIsForeground(getState()) && selectPendingDowngrades(getState()).length > 0) {
       await dispatch(flushOutbox());
     }
-    if (getState().consent.hasRejectedDowngrade) await dispatch(fetchConsent());
     await dispatch(publishLocation());
   };
 }
