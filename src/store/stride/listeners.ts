@@ -1,14 +1,16 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { selectIsForeground } from '../connection/selectors';
 import { appForegrounded, signedIn, storeRestored } from '../events';
 import { deleteDraft } from '../routes/draftStorage';
+import { allRoutesDeleted } from '../routes/slice';
 import type { AppStartListening, RootState } from '../types';
-import { refreshStrideSteps } from './progress';
+import { BACKGROUND_STEP_REFRESH_INTERVAL_MS, refreshStrideSteps } from './progress';
 import { INACTIVITY_TIMEOUT_MS, selectFinishedStride, selectOpenRecord } from './selectors';
 import { strideCleared, strideStarted } from './slice';
 import { finishStride } from './thunks';
 
-const STEP_REFRESH_INTERVAL_MS = 3_000;
+const FOREGROUND_STEP_REFRESH_INTERVAL_MS = 3_000;
 
 function selectLastMovedMinute(state: RootState): number | null {
   const record = selectOpenRecord(state);
@@ -22,7 +24,11 @@ export function addStrideListeners(startListening: AppStartListening): void {
       cancelActiveListeners();
       while (selectOpenRecord(getState())) {
         await dispatch(refreshStrideSteps());
-        await delay(STEP_REFRESH_INTERVAL_MS);
+        await delay(
+          selectIsForeground(getState())
+            ? FOREGROUND_STEP_REFRESH_INTERVAL_MS
+            : BACKGROUND_STEP_REFRESH_INTERVAL_MS,
+        );
       }
     },
   });
@@ -31,20 +37,24 @@ export function addStrideListeners(startListening: AppStartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       selectLastMovedMinute(state) !== selectLastMovedMinute(previousState),
-    effect: (_action, { getState, extra: { notifications } }) =>
-      selectOpenRecord(getState())
-        ? notifications.scheduleNotification({
-            kind: 'strideIdle',
-            title: 'Still walking?',
-            body: 'Your walk is still open. Tap to carry on or end it.',
-            trigger: { delayMs: INACTIVITY_TIMEOUT_MS, repeats: false },
-          })
-        : notifications.cancelNotification('strideIdle'),
+    effect: async (_action, { getState, extra: { clock, notifications } }) => {
+      const record = selectOpenRecord(getState());
+      if (!record) return notifications.cancelNotification('strideIdle');
+      // Rehydration also runs this effect, and must not restart the timeout at every launch.
+      const delayMs = record.lastMovedAt + INACTIVITY_TIMEOUT_MS - clock.getTime();
+      if (delayMs <= 0) return;
+      await notifications.scheduleNotification({
+        kind: 'strideIdle',
+        title: 'Still walking?',
+        body: 'Your walk is still open. Tap to carry on or end it.',
+        trigger: { delayMs, repeats: false },
+      });
+    },
   });
 
   // The draft of a route that storage refused is kept for a retry at launch, until the next stride.
   startListening({
-    matcher: isAnyOf(strideStarted, strideCleared),
+    matcher: isAnyOf(strideStarted, strideCleared, allRoutesDeleted),
     effect: async (_action, { getOriginalState, extra: { storage } }) => {
       const previousStride = selectFinishedStride(getOriginalState());
       if (previousStride?.routeStatus === 'failed') await deleteDraft(storage, previousStride.id);

@@ -1,3 +1,4 @@
+import { advanceTime } from '../../../test/createTestStore';
 import {
   createWalker,
   listRouteKeys,
@@ -6,7 +7,7 @@ import {
   skipTime,
 } from '../../../test/createWalker';
 import { PREVIEW_DURATION_MS } from '../../domain/entitlement';
-import { loadAllRoutes } from '../routes/thunks';
+import { deleteAllRoutes, loadAllRoutes } from '../routes/thunks';
 import { selectActiveStride, selectFinishedStride, selectStridePoints } from './selectors';
 import { finishStride, setMapEnabled, startStride } from './thunks';
 
@@ -73,18 +74,46 @@ it('saves the route if the next stride starts during the save', async () => {
   expect(await app.dispatch(loadAllRoutes())).toHaveLength(1);
 });
 
-it('reports full storage, and saves the route from its draft at the next launch', async () => {
-  const { app } = await createWalker();
-  jest.spyOn(app.services.crashReporter, 'reportError').mockImplementation();
-  await recordStride(app);
+describe('a route that storage refuses', () => {
+  async function recordUntilStorageIsFull() {
+    const { app } = await createWalker();
+    jest.spyOn(app.services.crashReporter, 'reportError').mockImplementation();
+    await recordStride(app);
+    app.services.storage.setFull(true);
+    return app;
+  }
 
-  app.services.storage.setFull(true);
-  await app.dispatch(finishStride('ended'));
-  expect(selectFinishedStride(app.getState()).routeStatus).toBe('failed');
+  it('is reported, and saved from its draft at the next launch', async () => {
+    const app = await recordUntilStorageIsFull();
 
-  app.services.storage.setFull(false);
-  const restartedApp = await app.restartApp();
-  expect(await restartedApp.dispatch(loadAllRoutes())).toHaveLength(1);
+    await app.dispatch(finishStride('ended'));
+    expect(selectFinishedStride(app.getState()).routeStatus).toBe('failed');
+
+    app.services.storage.setFull(false);
+    const restartedApp = await app.restartApp();
+    expect(await restartedApp.dispatch(loadAllRoutes())).toHaveLength(1);
+  });
+
+  it('leaves no coordinates once all routes are deleted', async () => {
+    const app = await recordUntilStorageIsFull();
+    await app.dispatch(finishStride('ended'));
+
+    await app.dispatch(deleteAllRoutes());
+    await advanceTime();
+
+    expect(await listRouteKeys(app)).toEqual([]);
+  });
+
+  it('leaves no coordinates if the next stride started during its save', async () => {
+    const app = await recordUntilStorageIsFull();
+    const routeSave = app.dispatch(finishStride('stopped'));
+    app.dispatch(startStride());
+
+    await routeSave;
+    await advanceTime();
+
+    expect(await listRouteKeys(app)).toEqual([]);
+  });
 });
 
 it('writes no more per minute in hour 8 than at the start', async () => {

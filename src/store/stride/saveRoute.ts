@@ -52,7 +52,9 @@ export function saveFinishedRoute(ownerState: RootState): AppThunk<Promise<void>
     const latestStride = selectFinishedStride(getState());
     const stride = latestStride?.id === id ? latestStride : strideAtFinish;
     const routeStatus = await dispatch(saveRouteIfAllowed(createRoute(stride, points), ownerState));
-    if (routeStatus !== 'failed') await deleteDraft(storage, id).catch(crashReporter.reportError);
+    // The next launch retries from the draft, but only for the latest stride.
+    const canRetry = routeStatus === 'failed' && selectFinishedStride(getState())?.id === id;
+    if (!canRetry) await deleteDraft(storage, id).catch(crashReporter.reportError);
     dispatch(routeSaveSettled({ id, routeStatus }));
   };
 }

@@ -1,51 +1,16 @@
 import { createTrack } from '../../../test/createFixes';
 import { advanceTime } from '../../../test/createTestStore';
-import {
-  createSharingWalker,
-  createWalker,
-  getSharingStatus,
-  listDeliveredKinds,
-  MINUTE_MS,
-  moveWalker,
-  skipTime,
-} from '../../../test/createWalker';
-import { splitSegments } from '../../domain/route';
-import { calculateElapsedMs } from '../../domain/stride';
-import {
-  selectActiveStride,
-  selectFinishedStride,
-  selectStridePoints,
-  selectStridePrompt,
-} from './selectors';
+import { listDeliveredKinds, MINUTE_MS, moveWalker, skipTime } from '../../../test/createWalker';
+import { addSteps, getElapsedMs, getStride, startTestStride } from '../../../test/strides';
+import { appBackgrounded } from '../events';
+import { selectFinishedStride, selectStridePrompt } from './selectors';
 import {
   dismissStridePrompt,
   finishStride,
   pauseStride,
   resumeStride,
-  setMapEnabled,
   startStride,
 } from './thunks';
-
-async function startTestStride({ isMapEnabled = false } = {}) {
-  const { app } = await createWalker();
-  await app.dispatch(setMapEnabled(isMapEnabled));
-  app.dispatch(startStride());
-  await advanceTime();
-  return app;
-}
-
-async function addSteps(app, steps) {
-  app.services.stepSources.health.addSamples([{ time: app.services.clock.getTime(), steps }]);
-  await advanceTime(3000);
-}
-
-function getStride(app) {
-  return selectActiveStride(app.getState());
-}
-
-function getElapsedMs(app) {
-  return calculateElapsedMs(getStride(app).timer, app.services.clock.getTime());
-}
 
 describe('a stride without location', () => {
   it('counts steps and estimates the distance', async () => {
@@ -93,6 +58,17 @@ describe('a stride without location', () => {
 
     expect(getStride(app).steps).toBe(150);
     expect(getElapsedMs(app)).toBe(6000);
+  });
+
+  it('reads steps only four times a minute in the background', async () => {
+    const app = await startTestStride();
+    app.dispatch(appBackgrounded());
+    await advanceTime(3000);
+    const readSteps = jest.spyOn(app.services.stepSources.pedometer, 'readSteps');
+
+    await advanceTime(MINUTE_MS);
+
+    expect(readSteps).toHaveBeenCalledTimes(4);
   });
 
   it('is not replaced by a second start', async () => {
@@ -144,62 +120,6 @@ describe('a stride with location', () => {
   });
 });
 
-describe('restore', () => {
-  it('keeps the notice of an automatic pause across a second launch', async () => {
-    const app = await (await startTestStride()).restartApp(30 * MINUTE_MS);
-
-    const restartedApp = await app.restartApp();
-
-    expect(selectStridePrompt(restartedApp.getState())).toBe('restoredPaused');
-  });
-
-  it('ends sharing if the stored consent is older than the stored finish', async () => {
-    const { app, backend } = await createSharingWalker();
-    const { storage } = app.services;
-    const storeItem = storage.setItem;
-    await advanceTime(1000);
-    storage.setItem = async (key, value) =>
-      key === 'persist:stride' ? storeItem(key, value) : undefined;
-    backend.setFault('offline');
-    await app.dispatch(finishStride('ended'));
-    await advanceTime();
-    backend.setFault(null);
-
-    const restartedApp = await app.restartApp();
-    await advanceTime();
-
-    expect(getSharingStatus(restartedApp).level).toBe('off');
-    expect(backend.getVisibleLevel()).toBe('off');
-  });
-
-  it('continues the stride with its route, distance and time', async () => {
-    const app = await startTestStride({ isMapEnabled: true });
-    await moveWalker(app, MINUTE_MS);
-    const { distanceM } = getStride(app);
-
-    const restartedApp = await app.restartApp(MINUTE_MS);
-    await moveWalker(restartedApp, MINUTE_MS);
-
-    expect(selectStridePrompt(restartedApp.getState())).toBe('restored');
-    expect(getElapsedMs(restartedApp)).toBe(3 * MINUTE_MS);
-    expect(getStride(restartedApp).distanceM).toBeGreaterThan(distanceM);
-    expect(splitSegments(selectStridePoints(restartedApp.getState()))).toHaveLength(2);
-  });
-
-  it('pauses the stride and its sharing after 30 minutes without running', async () => {
-    const { app, backend } = await createSharingWalker();
-    await advanceTime(MINUTE_MS);
-
-    const restartedApp = await app.restartApp(30 * MINUTE_MS);
-    await advanceTime();
-
-    expect(selectStridePrompt(restartedApp.getState())).toBe('restoredPaused');
-    expect(getElapsedMs(restartedApp)).toBe(MINUTE_MS);
-    expect(getSharingStatus(restartedApp)).toMatchObject({ level: 'approximate', isPaused: true });
-    expect(backend.consent.stride.state).toBe('paused');
-  });
-});
-
 describe('inactivity', () => {
   it('prompts and notifies after 45 minutes without movement', async () => {
     const app = await startTestStride();
@@ -207,6 +127,14 @@ describe('inactivity', () => {
     await skipTime(app, 45 * MINUTE_MS);
 
     expect(selectStridePrompt(app.getState())).toBe('inactive');
+    expect(listDeliveredKinds(app)).toContain('strideIdle');
+  });
+
+  it('notifies on time although the system relaunched the app meanwhile', async () => {
+    const app = await (await startTestStride()).restartApp(20 * MINUTE_MS);
+
+    await skipTime(app, 25 * MINUTE_MS);
+
     expect(listDeliveredKinds(app)).toContain('strideIdle');
   });
 

@@ -15,6 +15,7 @@ import { draftLoaded } from '../location/slice';
 import { refreshLocationPermission, requestLocationPermission } from '../location/thunks';
 import { readDraft } from '../routes/draftStorage';
 import type { AppThunk, RootState } from '../types';
+import { pauseAtEndOfSteps } from './progress';
 import { saveFinishedRoute } from './saveRoute';
 import {
   selectActiveStride,
@@ -46,16 +47,12 @@ export function startStride(): AppThunk {
   };
 }
 
-function pauseStrideAt(time: number): AppThunk {
-  return (dispatch, getState) => {
+export function pauseStride(): AppThunk {
+  return (dispatch, getState, { clock }) => {
     if (selectActiveStride(getState())?.state !== 'active') return;
     dispatch(lowerConsent({ isPaused: true }));
-    dispatch(stridePaused(time));
+    dispatch(stridePaused(clock.getTime()));
   };
-}
-
-export function pauseStride(): AppThunk {
-  return (dispatch, _getState, { clock }) => dispatch(pauseStrideAt(clock.getTime()));
 }
 
 /** Resumes the stride at once. The result tells whether its sharing resumed too. */
@@ -118,11 +115,13 @@ export function restoreStride(): AppThunk<Promise<void>> {
     if (record) {
       const downtimeMs = clock.getTime() - record.lastSeenAt;
       const mustPause = downtimeMs >= MAX_DOWNTIME_MS && !selectIsStridePaused(getState());
-      if (mustPause) dispatch(pauseStrideAt(record.lastSeenAt));
+      if (mustPause) {
+        dispatch(lowerConsent({ isPaused: true }));
+        await dispatch(pauseAtEndOfSteps(record.lastSeenAt));
+      }
       dispatch(strideRestored(mustPause ? 'restoredPaused' : 'restored'));
     }
-    await Promise.all([dispatch(refreshLocationPermission()), dispatch(restoreRoute())]).catch(
-      crashReporter.reportError,
-    );
+    await dispatch(refreshLocationPermission()).catch(crashReporter.reportError);
+    await dispatch(restoreRoute());
   };
 }
