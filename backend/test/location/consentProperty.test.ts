@@ -150,9 +150,9 @@ const ACTION_HANDLERS = {
 };
 
 const ACTION_WEIGHTS = {
-  shareStride: 5,
+  shareStride: 8,
   shareContinuously: 2,
-  lowerStride: 2,
+  lowerStride: 5,
   lowerContinuous: 2,
   changeStrideState: 4,
   revokeLocation: 1,
@@ -170,8 +170,8 @@ const actionArbitrary = fc.record({
     })),
   ),
   isDelayed: fc.constantFrom(false, false, false, true),
-  level: fc.constantFrom('approximate', 'precise'),
-  maxLevel: fc.constantFrom('off', 'approximate', 'precise'),
+  level: fc.constantFrom('approximate', 'precise', 'precise'),
+  maxLevel: fc.constantFrom('off', 'approximate', 'approximate', 'precise'),
   liveRoute: fc.boolean(),
   state: fc.constantFrom('paused', 'arrived', 'ended'),
   requestOffset: fc.nat(8),

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { PREVIEW_DURATION_MS } from '../../src/entitlements/entitlement.js';
 import { snapToGrid } from '../../src/location/grid.js';
+import { getPartnerView } from './steps.js';
 import { createPairedUsers } from './users.js';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
-export const PREVIEW_MS = 7 * 24 * HOUR_MS;
 
 // The three positions lie in different grid cells.
 export const ORIGIN = { latitude: 51.501364, longitude: -0.141893 };
@@ -21,8 +22,8 @@ export function createFix(overrides = {}) {
   return { ...ORIGIN, accuracyM: 8, level: 'precise', ageMs: 0, ...overrides };
 }
 
-export function startPreview(user, remainingMs = PREVIEW_MS) {
-  const elapsedMs = PREVIEW_MS - remainingMs;
+export function startPreview(user, remainingMs = PREVIEW_DURATION_MS) {
+  const elapsedMs = PREVIEW_DURATION_MS - remainingMs;
   return user.client.put('/entitlement/preview').send({ elapsedMs }).expect(200);
 }
 
@@ -32,8 +33,7 @@ export async function getConsent(user) {
 }
 
 export async function getPartnerLocation(viewer) {
-  const response = await viewer.client.get('/partner').expect(200);
-  return response.body.location;
+  return (await getPartnerView(viewer)).location;
 }
 
 /** Sends an upgrade under the current consentVersion and returns the response. */
