@@ -52,5 +52,6 @@ export async function findPartnerView(
     steps: couple.isPartnerSharingSteps ? getPartnerSteps(couple, now) : null,
     coupleStreak: isStreakVisible ? calculateCoupleStreak(couple, now) : null,
     location: await getPartnerLocation(context, viewerId),
+    serverTime: now.toISOString(),
   };
 }

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
-import { dateSchema, idSchema } from '../http/schemas.js';
+import { dateSchema, idSchema, instantSchema } from '../http/schemas.js';
 import { partnerLocationSchema } from '../location/schemas.js';
 import { progressShape } from '../steps/schemas.js';
 import { streakSchema } from '../streaks/schemas.js';
@@ -32,6 +32,9 @@ export const partnerSchema = z
       .union([streakSchema, z.null()])
       .meta({ description: 'Null while either user hides steps.' }),
     location: partnerLocationSchema,
+    serverTime: instantSchema.meta({
+      description: 'Lets the viewer convert day boundaries to its own clock.',
+    }),
   })
   .meta({ id: 'Partner' });
 

@@ -17,7 +17,7 @@ import {
   createPendingPairing,
   createUser,
 } from '../support/users.js';
-import { useTestServer } from '../support/useTestServer.js';
+import { START_TIME, useTestServer } from '../support/useTestServer.js';
 
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 const server = useTestServer();
@@ -44,6 +44,12 @@ describe('shared steps', () => {
       days: [{ date, startsAt, endsAt, goal: 7000, steps: 4200 }],
       ageMs: 5 * MINUTE_MS,
     });
+  });
+
+  it("includes the server's time", async () => {
+    const { partner } = await createPairedUsers(server);
+
+    expect((await getPartnerView(partner)).serverTime).toBe(START_TIME);
   });
 
   it("sends new steps to the partner's socket on another process", async () => {
