@@ -82,6 +82,13 @@ export async function signIn(
   await advanceTime();
 }
 
+export function listUploadedDays(app: TestStore, accountId = ACCOUNT.id) {
+  return app.server
+    .listRequests('PUT /steps')
+    .filter((request) => request.authorization === `Bearer token-${accountId}`)
+    .flatMap((request) => request.body?.days);
+}
+
 export async function pairWithPartner(app: TestStore, view: Partial<ApiSchemas['Partner']> = {}) {
   app.server.setResponse('GET /pairings/current', { body: { pairing: ACTIVE_PAIRING } });
   app.server.setResponse('GET /partner', { body: { ...PARTNER_VIEW, ...view } });

@@ -82,10 +82,16 @@ describe('rollOverDays', () => {
     expect(rollOverAt(daysWithWrongClock, '2026-03-03T12:00Z')).toEqual(days);
   });
 
-  it('keeps a history that no backfill could restore when the clock is reset to the past', () => {
-    const days = createDays('2026-03-02', Array(31).fill(6_000));
+  it('keeps counts that the pedometer could not restore when the clock is set back', () => {
+    const days = createDays('2026-03-02', Array(20).fill(6_000));
 
-    expect(rollOverAt(days, '2000-01-01T00:00Z')).toEqual(days);
+    expect(rollOverAt(days, '2026-03-07T12:00Z')).toEqual(days);
+  });
+
+  it('keeps a short history when the clock is reset to 1970', () => {
+    const days = createDays('2026-03-02', [6_000]);
+
+    expect(rollOverAt(days, '1970-01-01T00:00Z')).toEqual(days);
   });
 
   it('keeps days contiguous and the last one current for any travel and clock change', () => {
@@ -135,9 +141,10 @@ describe('canReplaceCount', () => {
 
   it.each([
     ['refuses an unknown count', { steps: null }, false],
+    ['refuses a count of 0 from the same writer', { steps: 0 }, false],
     ['accepts a lower count from the same writer', { steps: 7_000 }, true],
     ['refuses a lower count from another source', { steps: 7_000, source: 'pedometer' }, false],
-    ['refuses a lower count from another installation', { steps: 0, installationId: 'new' }, false],
+    ['refuses a lower count from another installation', { steps: 1, installationId: 'new' }, false],
     ['accepts a higher count from another source', { steps: 8_001, source: 'pedometer' }, true],
   ])('%s', (_name, candidate, expected) => {
     expect(canReplaceCount(day, { ...day, ...candidate })).toBe(expected);

@@ -1,3 +1,5 @@
+import { daysInYear, millisecondsInDay } from 'date-fns/constants';
+
 import { addDaysToDate, isDateInRange, type DateRange, type IsoDate } from './dates';
 import type { TimeZone } from './timeZone';
 
@@ -5,6 +7,9 @@ import type { TimeZone } from './timeZone';
 export const REREAD_DAY_COUNT = 7;
 /** Health Connect serves no older data, so a gap is backfilled up to this many days. */
 export const MAX_READ_DAY_COUNT = 30;
+
+/** A clock this far before the first day has been reset, for example to 1970. */
+const CLOCK_RESET_THRESHOLD_MS = daysInYear * millisecondsInDay;
 
 /** The server refuses a higher count. */
 export const MAX_DAILY_STEPS = 1_000_000;
@@ -71,12 +76,13 @@ export function createDay(
   };
 }
 
+/** Discards nothing if `now` is more likely to be wrong than the history. */
 function discardFutureDays(days: readonly DayRecord[], now: number): DayRecord[] {
-  const futureCountTotal = days.filter((day) => day.startsAt > now && day.steps).length;
-  // More counts than a backfill could restore mean that `now` is wrong, not the history.
-  return futureCountTotal > MAX_READ_DAY_COUNT
-    ? [...days]
-    : days.filter((day) => day.startsAt <= now);
+  const isClockReset = now < (days[0]?.startsAt ?? now) - CLOCK_RESET_THRESHOLD_MS;
+  // The iOS pedometer retains 7 days, so it could not restore more counts than that.
+  const canRestoreCounts =
+    days.filter((day) => day.startsAt > now && day.steps).length <= REREAD_DAY_COUNT;
+  return canRestoreCounts && !isClockReset ? days.filter((day) => day.startsAt <= now) : [...days];
 }
 
 /**
@@ -116,15 +122,17 @@ export function isSameWriter(first: CountWriter, second: CountWriter): boolean {
   return first.installationId === second.installationId && first.source === second.source;
 }
 
-/** An unknown count replaces nothing, and only the writer of the stored count may lower it. */
+/**
+ * An unknown count replaces nothing, and only the writer of the stored count may lower it. It may
+ * not lower it to 0, which is how the iOS pedometer reports a range without data.
+ */
 export function canReplaceCount(
   day: DayRecord,
   candidate: CountWriter & Pick<DayRecord, 'steps'>,
 ): boolean {
-  if (candidate.steps === null || candidate.steps === day.steps) {
-    return false;
-  }
-  return day.steps === null || candidate.steps > day.steps || isSameWriter(day, candidate);
+  if (candidate.steps === null || candidate.steps === day.steps) return false;
+  if (day.steps === null || candidate.steps > day.steps) return true;
+  return candidate.steps > 0 && isSameWriter(day, candidate);
 }
 
 /** After travel, a day ends at midnight in another zone, or at a later date's midnight. */

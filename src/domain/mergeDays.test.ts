@@ -5,7 +5,11 @@ import { mergeDays } from './mergeDays';
 const OLD_PHONE = { installationId: 'old-installation' };
 
 function mergeInUtc(localDays, accountDays) {
-  return mergeDays(localDays, accountDays, 7_000, UTC);
+  return mergeDays(localDays, accountDays, {
+    goal: 7_000,
+    installationId: 'installation-1',
+    timeZone: UTC,
+  });
 }
 
 it('marks every local day as changed when the account has none', () => {
@@ -35,6 +39,24 @@ it('keeps a newer, lower count from the writer of the stored count', () => {
   const accountDays = createDays('2026-03-02', [60_000], { revision: 8 });
 
   expect(mergeInUtc(localDays, accountDays)).toMatchObject([{ steps: 6_000, revision: 0 }]);
+});
+
+it("never lowers a count with an outdated copy of another installation's day", () => {
+  const localDays = createDays('2026-03-02', [3_000], { ...OLD_PHONE, revision: 9 });
+  const accountDays = createDays('2026-03-02', [9_000], { ...OLD_PHONE, revision: 8 });
+
+  expect(mergeInUtc(localDays, accountDays)).toEqual(accountDays);
+});
+
+it("gives the account's goal only to the days from before the installation", () => {
+  const localDays = createDays('2026-03-02', Array(8).fill(100));
+
+  const days = mergeInUtc(localDays, createDays('2026-03-05', [8_000], OLD_PHONE));
+
+  expect(days.filter((day) => day.goal === 7_000).map((day) => day.date)).toEqual([
+    '2026-03-06',
+    '2026-03-07',
+  ]);
 });
 
 it("keeps the account's day when the local count covers other instants", () => {

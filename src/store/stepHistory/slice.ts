@@ -2,17 +2,20 @@ import { createSlice } from '@reduxjs/toolkit';
 import type { DayRecord } from '../../domain/days';
 import { localDataErased } from '../events';
 import type { SlicePersistence } from '../persistence';
-import { allDaysChanged, daysOwnerChanged } from '../steps/slice';
+import { allDaysChanged, daysOwnerChanged, historyMerged } from '../steps/slice';
 
 /** Separate from the `steps` slice, so that a step update does not rewrite years of days. */
 export interface StepHistoryState {
-  /** Every day as of the last rollover or merge. `steps.recentDays` overrides the latest ones. */
-  days: DayRecord[];
-  /** The days of accounts that used this phone before, restored at their next sign-in. */
-  daysByInactiveAccount: Record<string, DayRecord[]>;
+  /**
+   * Every day as of the last rollover or merge, by owner key. `steps.recentDays` overrides the
+   * latest ones. No entry ever moves, so a lost write cannot give one account's days to another.
+   */
+  daysByOwner: Record<string, DayRecord[]>;
+  /** Differs from `steps.mergeId` if only one of the two slices stored the last merge. */
+  mergeId: string | null;
 }
 
-const initialState: StepHistoryState = { days: [], daysByInactiveAccount: {} };
+const initialState: StepHistoryState = { daysByOwner: {}, mergeId: null };
 
 const slice = createSlice({
   name: 'stepHistory',
@@ -20,13 +23,14 @@ const slice = createSlice({
   reducers: {},
   extraReducers: (builder) => {
     builder
-      .addCase(allDaysChanged, (state, action) => {
-        state.days = action.payload;
+      .addCase(allDaysChanged, (state, { payload }) => {
+        state.daysByOwner[payload.ownerKey] = payload.days;
       })
-      .addCase(daysOwnerChanged, (state, { payload }) => {
-        state.days = payload.days;
-        state.daysByInactiveAccount[payload.previousAccountId] = payload.previousDays;
-        delete state.daysByInactiveAccount[payload.accountId];
+      .addCase(daysOwnerChanged, (state, { payload: { previous } }) => {
+        state.daysByOwner[previous.ownerKey] = previous.days;
+      })
+      .addCase(historyMerged, (state, { payload }) => {
+        state.mergeId = payload.mergeId;
       })
       .addCase(localDataErased, () => initialState);
   },

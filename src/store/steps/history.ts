@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { ignoreApiError } from '../../api/ApiError';
 import { parseDay } from '../../api/days';
 import type { IsoDate } from '../../domain/dates';
@@ -10,29 +11,26 @@ import { flushOutbox } from '../outbox/thunks';
 import { selectProfile } from '../profile/selectors';
 import { selectAccountId, selectIsSignedIn } from '../session/selectors';
 import type { AppThunk, RootState } from '../types';
-import { selectDays } from './selectors';
-import {
-  allDaysChanged,
-  daysOwnerChanged,
-  earlierStepsFound,
-  findMaxRevision,
-  historyMerged,
-} from './slice';
-import { refreshSteps, updateToday } from './thunks';
-import { assignRevisions, enqueueStepUpload } from './upload';
+import { selectDays, selectOwnerKey } from './selectors';
+import { daysOwnerChanged, earlierStepsFound, findMaxRevision, historyMerged } from './slice';
+import { refreshSteps, saveAllDays, updateToday } from './thunks';
+import { enqueueStepUpload } from './upload';
 
 const PAGE_SIZE = 500;
 
 function selectNeedsHistoryMerge(state: RootState): boolean {
-  return selectIsSignedIn(state) && state.steps.uploadedRevision === null;
+  const { uploadedRevision, mergeId } = state.steps;
+  const isMerged = uploadedRevision !== null && mergeId === state.stepHistory.mergeId;
+  return selectIsSignedIn(state) && !isMerged;
 }
 
 /** Lets the day of an account switch continue from the count that the account already had. */
 function recordEarlierSteps(accountDays: DayRecord[]): AppThunk {
   return (dispatch, getState) => {
-    const { accountSwitch, installationId } = getState().steps;
-    const day = accountSwitch && accountDays.find(({ endsAt }) => endsAt > accountSwitch.time);
-    if (day?.steps && day.installationId !== installationId) dispatch(earlierStepsFound(day.steps));
+    const time = getState().steps.accountSwitch?.time;
+    if (time === undefined) return;
+    const day = accountDays.find(({ startsAt, endsAt }) => startsAt <= time && time < endsAt);
+    if (day?.steps) dispatch(earlierStepsFound(day.steps));
   };
 }
 
@@ -43,11 +41,9 @@ export function switchDaysOwner(): AppThunk {
     const accountId = selectAccountId(state);
     const previousAccountId = state.steps.accountId;
     if (accountId === null || previousAccountId === null || accountId === previousAccountId) return;
-    const days = state.stepHistory.daysByInactiveAccount[accountId] ?? [];
-    const previousDays = selectDays(state);
-    dispatch(
-      daysOwnerChanged({ accountId, days, previousAccountId, previousDays, time: clock.getTime() }),
-    );
+    const days = state.stepHistory.daysByOwner[selectOwnerKey(state, accountId)] ?? [];
+    const previous = { ownerKey: selectOwnerKey(state), days: selectDays(state) };
+    dispatch(daysOwnerChanged({ accountId, days, previous, time: clock.getTime() }));
     dispatch(recordEarlierSteps(days));
   };
 }
@@ -69,16 +65,17 @@ export const mergeAccountHistory = createSerialThunk(async (dispatch, getState) 
   if (!accountDays) return;
 
   const state = getState();
-  const days = mergeDays(
-    selectDays(state),
-    accountDays,
-    selectProfile(state).dailyGoal,
-    deviceTimeZone,
-  );
-  const uploadedRevision = findMaxRevision(accountDays, state.steps.lastRevision);
-  dispatch(allDaysChanged(assignRevisions(days, uploadedRevision)));
-  dispatch(historyMerged(uploadedRevision));
-  dispatch(recordEarlierSteps(accountDays));
+  const { installationId, lastRevision, mergeId: previousMergeId } = state.steps;
+  const days = mergeDays(selectDays(state), accountDays, {
+    goal: selectProfile(state).dailyGoal,
+    installationId,
+    timeZone: deviceTimeZone,
+  });
+  const uploadedRevision = findMaxRevision(accountDays, lastRevision);
+  dispatch(saveAllDays(days, uploadedRevision));
+  dispatch(historyMerged({ mergeId: randomUUID(), uploadedRevision }));
+  // In a later merge, the account's count can include steps from after the switch.
+  if (previousMergeId === null) dispatch(recordEarlierSteps(accountDays));
   dispatch(updateToday());
   dispatch(enqueueStepUpload());
   await dispatch(refreshSteps());

@@ -7,12 +7,15 @@ import { selectProfile } from '../profile/selectors';
 import type { AppStartListening, AppThunk, RootState } from '../types';
 import { mergeAccountHistory, switchDaysOwner } from './history';
 import { refreshSteps, refreshToday, updateToday } from './thunks';
-import { completeStepUpload, discardStepUpload, enqueueStepUpload } from './upload';
+import {
+  discardStepUpload,
+  enqueueStepUpload,
+  handleAcceptedUpload,
+  handleRejectedUpload,
+} from './upload';
 
 /** Between full reads only today is read, because Health Connect limits the rate of reads. */
 const FULL_READ_INTERVAL_MS = 5 * 60_000;
-
-const isRequestSettled = isAnyOf(requestDelivered, requestRejected);
 
 function selectObservedSource(state: RootState): CountSource | 'none' {
   return selectIsForeground(state) ? selectProfile(state).stepSource : 'none';
@@ -80,11 +83,17 @@ export function addStepsListeners(startListening: AppStartListening): void {
   });
 
   startListening({
-    matcher: isRequestSettled,
-    effect: (action, { dispatch }) => {
-      if (isRequestSettled(action) && action.payload.item.request.route === 'PUT /steps') {
-        dispatch(completeStepUpload(action.payload.item.request));
-      }
+    actionCreator: requestDelivered,
+    effect: ({ payload: { item, response } }, { dispatch }) => {
+      if (item.request.route === 'PUT /steps')
+        dispatch(handleAcceptedUpload(item.request, response));
+    },
+  });
+
+  startListening({
+    actionCreator: requestRejected,
+    effect: ({ payload: { item } }, { dispatch }) => {
+      if (item.request.route === 'PUT /steps') dispatch(handleRejectedUpload(item.request));
     },
   });
 }

@@ -16,6 +16,8 @@ import { selectCurrentTime } from '../clock/slice';
 import { selectProfile } from '../profile/selectors';
 import type { RootState } from '../types';
 
+const FIRST_OWNER_KEY = 'first';
+
 export interface WeekProgress {
   range: DateRange;
   /** The week's days up to today. */
@@ -28,12 +30,20 @@ export function selectRecentDays(state: RootState): DayRecord[] {
   return state.steps.recentDays;
 }
 
+/** Returns the key of the days in `stepHistory`, which the phone's first sign-in does not change. */
+export function selectOwnerKey(state: RootState, accountId = state.steps.accountId): string {
+  return accountId === null || accountId === state.steps.firstAccountId
+    ? FIRST_OWNER_KEY
+    : accountId;
+}
+
 const selectOlderDays = createSelector(
   [
-    (state: RootState) => state.stepHistory.days,
+    (state: RootState) => state.stepHistory.daysByOwner[selectOwnerKey(state)],
     (state: RootState) => selectRecentDays(state)[0]?.date,
   ],
-  (days, firstRecentDate) => days.filter((day) => !firstRecentDate || day.date < firstRecentDate),
+  (days = [], firstRecentDate) =>
+    days.filter((day) => !firstRecentDate || day.date < firstRecentDate),
 );
 
 /** Returns every day, oldest first. */

@@ -17,12 +17,16 @@ export interface StepsState {
   recentDays: DayRecord[];
   /** Stored with the days, so that an interrupted account switch cannot misattribute them. */
   accountId: string | null;
+  /** The account that also owns the days from before the phone's first sign-in. */
+  firstAccountId: string | null;
   accountSwitch: AccountSwitch | null;
   installationId: string | null;
   /** The highest revision of any day. */
   lastRevision: number;
   /** Every day up to this revision is on the server. `null` until the histories are merged. */
   uploadedRevision: number | null;
+  /** Identifies the last merge. `null` until the account's first one on this phone. */
+  mergeId: string | null;
   /** When a read of all due days last succeeded. */
   lastReadAt: number | null;
   /** `null` until the first read of the chosen source since launch. */
@@ -33,20 +37,26 @@ export interface StepsState {
 const initialState: StepsState = {
   recentDays: [],
   accountId: null,
+  firstAccountId: null,
   accountSwitch: null,
   installationId: null,
   lastRevision: 0,
   uploadedRevision: null,
+  mergeId: null,
   lastReadAt: null,
   permission: null,
   celebratedDate: null,
 };
 
+interface OwnedDays {
+  ownerKey: string;
+  days: DayRecord[];
+}
+
 interface DaysOwnerChange {
   accountId: string;
   days: DayRecord[];
-  previousAccountId: string;
-  previousDays: DayRecord[];
+  previous: OwnedDays;
   time: number;
 }
 
@@ -54,7 +64,7 @@ export function findMaxRevision(days: readonly { revision: number }[], minRevisi
   return days.reduce((maxRevision, day) => Math.max(maxRevision, day.revision), minRevision);
 }
 
-function storeDays(state: StepsState, { payload: days }: PayloadAction<DayRecord[]>): void {
+function storeDays(state: StepsState, days: DayRecord[]): void {
   state.recentDays = days.slice(-MAX_READ_DAY_COUNT);
   state.lastRevision = findMaxRevision(days, state.lastRevision);
   // Days that were discarded when the clock went back are due again once it reaches them.
@@ -70,14 +80,19 @@ const slice = createSlice({
   name: 'steps',
   initialState,
   reducers: {
-    recentDaysChanged: storeDays,
+    recentDaysChanged(state, action: PayloadAction<DayRecord[]>) {
+      storeDays(state, action.payload);
+    },
     /** Carries every day, and also rewrites `stepHistory`. */
-    allDaysChanged: storeDays,
+    allDaysChanged(state, action: PayloadAction<OwnedDays>) {
+      storeDays(state, action.payload.days);
+    },
     daysOwnerChanged: (
-      { lastRevision, permission },
+      { firstAccountId, lastRevision, permission },
       { payload }: PayloadAction<DaysOwnerChange>,
     ) => ({
       ...initialState,
+      firstAccountId,
       lastRevision,
       permission,
       recentDays: payload.days.slice(-MAX_READ_DAY_COUNT),
@@ -91,13 +106,23 @@ const slice = createSlice({
     installationCreated(state, action: PayloadAction<string>) {
       state.installationId = action.payload;
     },
-    historyMerged(state, action: PayloadAction<number>) {
-      state.uploadedRevision = action.payload;
+    historyMerged(
+      state,
+      { payload }: PayloadAction<{ mergeId: string; uploadedRevision: number }>,
+    ) {
+      state.mergeId = payload.mergeId;
+      state.uploadedRevision = payload.uploadedRevision;
       // The merge can add days and move boundaries, so every readable day is due again.
       resetReadState(state);
     },
     revisionUploaded(state, action: PayloadAction<number>) {
       state.uploadedRevision = action.payload;
+    },
+    /** The server skipped these dates as not started, so they are uploaded with the next change. */
+    datesSkipped(state, { payload: dates }: PayloadAction<IsoDate[]>) {
+      for (const day of state.recentDays) {
+        if (dates.includes(day.date)) day.revision = 0;
+      }
     },
     stepSourceChosen: resetReadState,
     permissionChecked(state, action: PayloadAction<StepPermission>) {
@@ -112,8 +137,9 @@ const slice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(signedIn, (state, action) => {
-        state.accountId ??= action.payload.accountId;
+      .addCase(signedIn, (state, { payload }) => {
+        state.firstAccountId ??= payload.previousAccountId ?? payload.accountId;
+        state.accountId ??= state.firstAccountId;
         state.uploadedRevision = null;
       })
       .addCase(localDataErased, () => initialState);
@@ -128,6 +154,7 @@ export const {
   installationCreated,
   historyMerged,
   revisionUploaded,
+  datesSkipped,
   stepSourceChosen,
   permissionChecked,
   readCompleted,

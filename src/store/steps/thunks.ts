@@ -11,7 +11,7 @@ import type { StepSource } from '../../services/steps/StepSource';
 import { createSerialThunk } from '../createSerialThunk';
 import { selectIsOnboarded, selectProfile } from '../profile/selectors';
 import type { AppThunk } from '../types';
-import { selectDays, selectRecentDays } from './selectors';
+import { selectDays, selectOwnerKey, selectRecentDays } from './selectors';
 import {
   allDaysChanged,
   installationCreated,
@@ -21,6 +21,14 @@ import {
   type AccountSwitch,
 } from './slice';
 import { assignRevisions, enqueueStepUpload } from './upload';
+
+/** Replaces the whole history, and numbers its changes from above `lastRevision`. */
+export function saveAllDays(days: DayRecord[], lastRevision: number): AppThunk {
+  return (dispatch, getState) => {
+    const ownerKey = selectOwnerKey(getState());
+    dispatch(allDaysChanged({ ownerKey, days: assignRevisions(days, lastRevision) }));
+  };
+}
 
 /** Makes the last day the current one, with the current goal. Returns whether any day changed. */
 export function updateToday(): AppThunk<boolean> {
@@ -34,7 +42,7 @@ export function updateToday(): AppThunk<boolean> {
 
     const days = rollOverDays(selectDays(state), now, dailyGoal, deviceTimeZone);
     if (days.at(-1) === lastDay) return false;
-    dispatch(allDaysChanged(assignRevisions(days, state.steps.lastRevision)));
+    dispatch(saveAllDays(days, state.steps.lastRevision));
     dispatch(enqueueStepUpload());
     return true;
   };
@@ -77,7 +85,7 @@ function readDays(days: DayRecord[]): AppThunk<Promise<boolean>> {
       const reading = { steps: counts[index] ?? null, installationId, source };
       return canReplaceCount(day, reading) ? { ...day, ...reading, revision: 0 } : day;
     });
-    if (updatedDays.some((day) => day.revision === 0)) {
+    if (updatedDays.some((day, index) => day !== recentDays[index])) {
       dispatch(recentDaysChanged(assignRevisions(updatedDays, lastRevision)));
       dispatch(enqueueStepUpload());
     }
@@ -100,10 +108,12 @@ export const refreshSteps = createSerialThunk(
     if (stepSource === 'none' || !selectIsOnboarded(getState())) return;
 
     const startedAt = clock.getTime();
-    const { recentDays, lastReadAt } = getState().steps;
-    if (await dispatch(readDays(listDaysToRead(recentDays, lastReadAt)))) {
-      dispatch(readCompleted(startedAt));
-    }
+    const { recentDays, lastReadAt, mergeId } = getState().steps;
+    const isComplete = await dispatch(readDays(listDaysToRead(recentDays, lastReadAt)));
+    // A merge or a new source during the reads makes every day due again, and starts another run.
+    const state = getState();
+    if (state.steps.mergeId !== mergeId || selectProfile(state).stepSource !== stepSource) return;
+    if (isComplete) dispatch(readCompleted(startedAt));
     const permission = await stepSources[stepSource]
       .getPermission()
       .catch(() => 'unavailable' as const);

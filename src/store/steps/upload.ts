@@ -1,17 +1,20 @@
 import { serializeDay } from '../../api/days';
-import type { ApiRequest } from '../../api/types';
+import type { ApiRequest, ApiResponse } from '../../api/types';
 import type { DayRecord } from '../../domain/days';
 import { selectPendingItems } from '../outbox/selectors';
 import { requestDiscarded } from '../outbox/slice';
 import { enqueueRequest } from '../outbox/thunks';
+import { selectAccountId } from '../session/selectors';
 import type { AppThunk } from '../types';
 import { selectDays } from './selectors';
-import { findMaxRevision, revisionUploaded } from './slice';
+import { datesSkipped, findMaxRevision, revisionUploaded } from './slice';
 
 const STEPS_KIND = 'steps';
 const MAX_DAYS_PER_UPLOAD = 100;
 const REJECTION_MESSAGE =
   'Some steps couldn’t be saved to your account. They’re still on this phone.';
+
+type StepUpload = ApiRequest<'PUT /steps'>;
 
 /** Gives each day with revision 0 its own revision above `lastRevision`. */
 export function assignRevisions(days: readonly DayRecord[], lastRevision: number): DayRecord[] {
@@ -20,14 +23,16 @@ export function assignRevisions(days: readonly DayRecord[], lastRevision: number
 }
 
 /** Keeps one request in the outbox, holding the oldest changes that the server lacks. */
-export function enqueueStepUpload(): AppThunk {
+export function enqueueStepUpload(maxDayCount = MAX_DAYS_PER_UPLOAD): AppThunk {
   return (dispatch, getState) => {
-    const { uploadedRevision, lastRevision } = getState().steps;
+    const { accountId, uploadedRevision, lastRevision } = getState().steps;
+    // At the launch after an interrupted account switch, the days are still the previous account's.
+    if (accountId !== selectAccountId(getState())) return;
     if (uploadedRevision === null || uploadedRevision >= lastRevision) return;
     const days = selectDays(getState())
       .filter((day) => day.revision > uploadedRevision)
       .sort((first, second) => first.revision - second.revision)
-      .slice(0, MAX_DAYS_PER_UPLOAD)
+      .slice(0, maxDayCount)
       .map(serializeDay);
     if (days.length === 0) return;
     void dispatch(
@@ -36,7 +41,7 @@ export function enqueueStepUpload(): AppThunk {
         key: STEPS_KIND,
         priority: 'normal',
         request: { route: 'PUT /steps', body: { days } },
-        rejectionMessage: REJECTION_MESSAGE,
+        rejectionMessage: days.length === 1 ? REJECTION_MESSAGE : null,
       }),
     );
   };
@@ -48,12 +53,25 @@ export function discardStepUpload(): AppThunk {
   };
 }
 
-/** Continues with the next changes after the server accepted or refused `request`. */
-export function completeStepUpload(request: ApiRequest<'PUT /steps'>): AppThunk {
+function continueUploadAfter(request: StepUpload): AppThunk {
   return (dispatch, getState) => {
     const { uploadedRevision } = getState().steps;
     if (uploadedRevision === null) return;
     dispatch(revisionUploaded(findMaxRevision(request.body.days, uploadedRevision)));
     dispatch(enqueueStepUpload());
   };
+}
+
+export function handleAcceptedUpload(request: StepUpload, response: unknown): AppThunk {
+  return (dispatch) => {
+    const { skippedDates } = response as ApiResponse<'PUT /steps'>;
+    if (skippedDates.length > 0) dispatch(datesSkipped(skippedDates));
+    dispatch(continueUploadAfter(request));
+  };
+}
+
+/** The server refuses a batch as a whole, so it is halved until only the invalid day is dropped. */
+export function handleRejectedUpload(request: StepUpload): AppThunk {
+  const dayCount = request.body.days.length;
+  return dayCount > 1 ? enqueueStepUpload(Math.ceil(dayCount / 2)) : continueUploadAfter(request);
 }
