@@ -4,7 +4,7 @@ import type { ApiRequest, ApiResponse } from '../../api/types';
 import { selectAccountId, selectIsSignedIn } from '../session/selectors';
 import { invalidateToken, readToken } from '../session/token';
 import type { AppThunk } from '../types';
-import { reachabilityChanged } from './slice';
+import { networkChanged, reachabilityChanged } from './slice';
 
 type ApiThunk<Request extends ApiRequest> = AppThunk<Promise<ApiResponse<Request['route']>>>;
 
@@ -12,10 +12,12 @@ function callWithToken<Request extends ApiRequest>(
   request: Request,
   token: string | null,
 ): ApiThunk<Request> {
-  return async (dispatch, _getState, { transport }) => {
+  return async (dispatch, getState, { transport }) => {
+    const wasNetworkConnected = getState().connection.isNetworkConnected;
     try {
       const response = await sendRequest(transport.http, request, token);
-      dispatch(reachabilityChanged(true));
+      // A response corrects a wrong report of no network, which would keep the socket closed.
+      dispatch(wasNetworkConnected ? reachabilityChanged(true) : networkChanged(true));
       return response as ApiResponse<Request['route']>;
     } catch (error) {
       if (error instanceof ApiError) dispatch(reachabilityChanged(error.status !== null));

@@ -1,9 +1,11 @@
 import { advanceTime, createTestStore } from '../../../test/createTestStore';
 import { openApp, receiveSocketMessage, signIn } from '../../../test/sessions';
 import { appBackgrounded } from '../events';
+import { saveDisplayName } from '../profile/thunks';
 import { selectHasSessionExpired } from '../session/selectors';
 import { signOut } from '../session/thunks';
 import { selectIsOffline } from './selectors';
+import { networkChanged } from './slice';
 
 let app;
 
@@ -52,6 +54,15 @@ it('reconnects without a delay when the network returns', async () => {
   app.services.network.setConnected(false);
   app.services.network.setConnected(true);
 
+  await advanceTime();
+
+  expect(listClosedStates()).toEqual([true, false]);
+});
+
+it('reconnects when the server answers although the system reported no network', async () => {
+  app.dispatch(networkChanged(false));
+
+  await app.dispatch(saveDisplayName('Maya'));
   await advanceTime();
 
   expect(listClosedStates()).toEqual([true, false]);

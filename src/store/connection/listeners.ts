@@ -1,3 +1,4 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { ignoreApiError } from '../../api/ApiError';
 import { connectRealtime } from '../../api/connectRealtime';
 import type { Unsubscribe } from '../../services/Unsubscribe';
@@ -54,12 +55,12 @@ export function addConnectionListeners(startListening: AppStartListening): void 
   startListening({
     actionCreator: storeRestored,
     effect: (_action, { dispatch, extra: { network } }) => {
-      network.onChange((isConnected) => dispatch(networkChanged(isConnected)));
+      network.onChange((isConnected) => dispatch(updateNetworkState(isConnected)));
     },
   });
 
   startListening({
-    actionCreator: appForegrounded,
+    matcher: isAnyOf(storeRestored, appForegrounded),
     effect: async (_action, { dispatch, extra: { network } }) => {
       dispatch(updateNetworkState(await network.isConnected()));
     },

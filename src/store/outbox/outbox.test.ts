@@ -228,6 +228,15 @@ it('restarts the backoff when the network returns', async () => {
   expect(listSentNames()).toEqual(['a', 'a']);
 });
 
+it('keeps the backoff when the system repeats that the network is connected', async () => {
+  setResponse('a', 'timeout');
+  await enqueueItem('a');
+
+  await setConnected(true);
+
+  expect(listSentNames()).toEqual(['a']);
+});
+
 it('sends an item queued before a restart when the app opens', async () => {
   setResponse('a', 'networkError');
   await enqueueItem('a');

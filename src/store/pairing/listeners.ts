@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { selectCurrentTime } from '../clock/slice';
+import { selectIsForeground } from '../connection/selectors';
 import { appForegrounded, clockTicked, resourceChanged, socketConnected } from '../events';
 import { requestRejected } from '../outbox/slice';
 import type { AppStartListening, RootState } from '../types';
@@ -11,7 +12,7 @@ const isRefetchEvent = isAnyOf(appForegrounded, socketConnected, pairingEndRejec
 
 function selectIsRefetchDue(state: RootState): boolean {
   const expiresAt = selectPairing(state)?.expiresAt ?? Infinity;
-  return state.pairing.isOutdated || selectCurrentTime(state) >= expiresAt;
+  return state.pairing.hasFetchFailed || selectCurrentTime(state) >= expiresAt;
 }
 
 export function addPairingListeners(startListening: AppStartListening): void {
@@ -19,7 +20,7 @@ export function addPairingListeners(startListening: AppStartListening): void {
     predicate: (action, state) =>
       isRefetchEvent(action) ||
       (resourceChanged.match(action) && action.payload === 'pairing') ||
-      (clockTicked.match(action) && selectIsRefetchDue(state)),
+      (clockTicked.match(action) && selectIsForeground(state) && selectIsRefetchDue(state)),
     effect: (_action, { dispatch }) => dispatch(fetchPairing()),
   });
 

@@ -1,4 +1,5 @@
 import { advanceTime, createTestStore } from '../../../test/createTestStore';
+import { dropSliceWrites } from '../../../test/dropSliceWrites';
 import {
   ACTIVE_PAIRING,
   delayResponse,
@@ -102,6 +103,30 @@ it('stays ended while the server still reports the pairing', async () => {
   await app.dispatch(endPairing());
 
   await changeServerPairing(ACTIVE_PAIRING);
+
+  expect(selectPairing(app.getState())).toBeNull();
+});
+
+it('ends the pairing on the server when the queued request was not stored', async () => {
+  await pairWithPartner(app);
+  await dropSliceWrites(app, 'outbox');
+  await app.dispatch(endPairing());
+  app = await app.restartApp();
+  app.server.setResponse('DELETE /pairings/:id', { status: 204 });
+  app.server.requests.length = 0;
+
+  await openApp(app);
+
+  expect(app.server.listRequests('DELETE /pairings/pairing-1')).toHaveLength(1);
+});
+
+it('repeats a fetch that fails after a reconnect', async () => {
+  await pairWithPartner(app);
+  app.server.setResponse('GET /pairings/current', 'timeout');
+  await receiveSocketMessage(app, { type: 'ready' });
+  app.server.setResponse('GET /pairings/current', { body: { pairing: null } });
+
+  await advanceTime(10_000);
 
   expect(selectPairing(app.getState())).toBeNull();
 });

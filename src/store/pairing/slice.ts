@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { localDataErased, pairingEnded, resourceChanged, signedIn } from '../events';
+import { localDataErased, pairingEnded, signedIn } from '../events';
 import type { SlicePersistence } from '../persistence';
 
 export interface Pairing {
@@ -23,8 +23,7 @@ export interface PairingOutcome {
 
 export interface PairingState {
   current: Pairing | null;
-  /** No fetch has succeeded since the last sign-in or announced change. */
-  isOutdated: boolean;
+  hasFetchFailed: boolean;
   /** The server keeps reporting this pairing until the queued request to end it is delivered. */
   endedPairingId: string | null;
   outcome: PairingOutcome | null;
@@ -32,7 +31,7 @@ export interface PairingState {
 
 const initialState: PairingState = {
   current: null,
-  isOutdated: false,
+  hasFetchFailed: false,
   endedPairingId: null,
   outcome: null,
 };
@@ -43,7 +42,7 @@ const slice = createSlice({
   reducers: {
     pairingReceived(state, { payload: pairing }: PayloadAction<Pairing | null>) {
       const previous = state.current?.id === pairing?.id ? state.current : null;
-      state.isOutdated = false;
+      state.hasFetchFailed = false;
       if (!pairing || pairing.id === state.endedPairingId) {
         state.current = null;
         return;
@@ -52,6 +51,9 @@ const slice = createSlice({
       if (previous?.status === 'active' && pairing.status !== 'active') return;
       state.current = pairing;
       state.outcome = null;
+    },
+    pairingFetchFailed(state) {
+      state.hasFetchFailed = true;
     },
     pairingLeft(state, action: PayloadAction<string>) {
       state.current = null;
@@ -69,16 +71,11 @@ const slice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(resourceChanged, (state, action) => {
-        if (action.payload === 'pairing') state.isOutdated = true;
-      })
       .addCase(pairingEnded, (state) => {
         state.current = null;
       })
       .addCase(signedIn, (state, { payload }) =>
-        payload.accountId === payload.previousAccountId
-          ? { ...state, isOutdated: true }
-          : { ...initialState, isOutdated: true },
+        payload.accountId === payload.previousAccountId ? state : initialState,
       )
       .addCase(localDataErased, () => initialState);
   },
@@ -86,10 +83,15 @@ const slice = createSlice({
 
 export const {
   pairingReceived,
+  pairingFetchFailed,
   pairingLeft,
   pairingEndRejected,
   pairingLost,
   pairingOutcomeDismissed,
 } = slice.actions;
 export const pairingReducer = slice.reducer;
-export const pairingPersistence: SlicePersistence<PairingState> = { version: 1, migrations: {} };
+export const pairingPersistence: SlicePersistence<PairingState> = {
+  version: 1,
+  migrations: {},
+  excludedFields: ['hasFetchFailed'],
+};

@@ -4,10 +4,18 @@ import { getUtcOffsetMinutes } from '../../domain/timeZone';
 import { callApi } from '../connection/callApi';
 import { createSerialThunk } from '../createSerialThunk';
 import { pairingEnded } from '../events';
+import { selectPendingItems } from '../outbox/selectors';
 import { enqueueRequest, requireDeliveredDowngrades } from '../outbox/thunks';
+import { selectIsSignedIn } from '../session/selectors';
 import type { AppThunk } from '../types';
 import { selectPairing } from './selectors';
-import { pairingLeft, pairingLost, pairingReceived, type Pairing } from './slice';
+import {
+  pairingFetchFailed,
+  pairingLeft,
+  pairingLost,
+  pairingReceived,
+  type Pairing,
+} from './slice';
 
 export const END_PAIRING_KIND = 'endPairing';
 
@@ -28,8 +36,22 @@ function parsePairing(view: ApiSchemas['Pairing'], now: number): Pairing {
   };
 }
 
+function enqueuePairingEnd(pairingId: string): AppThunk<Promise<void>> {
+  return enqueueRequest({
+    kind: END_PAIRING_KIND,
+    priority: 'downgrade',
+    request: { route: 'DELETE /pairings/{id}', params: { id: pairingId } },
+    rejectionMessage: null,
+  });
+}
+
 function receivePairing(view: ApiSchemas['Pairing'] | null): AppThunk {
   return (dispatch, getState, { clock }) => {
+    // The pairing and the outbox are stored separately, so a crash can lose the queued request.
+    const isEndPending = selectPendingItems(getState(), END_PAIRING_KIND).length > 0;
+    if (view?.id === getState().pairing.endedPairingId && !isEndPending) {
+      void dispatch(enqueuePairingEnd(view.id));
+    }
     const previous = selectPairing(getState());
     if (previous?.status === 'active' && previous.id !== view?.id) {
       dispatch(pairingEnded({ pairingId: previous.id }));
@@ -45,12 +67,14 @@ function receivePairing(view: ApiSchemas['Pairing'] | null): AppThunk {
 /** Keeps the stored pairing if the request fails. */
 export const fetchPairing: () => AppThunk<Promise<void>> = createSerialThunk(
   async (dispatch, getState) => {
+    if (!selectIsSignedIn(getState())) return;
     const pairingBeforeRequest = selectPairing(getState());
     const response = await dispatch(callApi({ route: 'GET /pairings/current' })).catch(
       ignoreApiError,
     );
-    if (!response) return;
-    if (selectPairing(getState()) === pairingBeforeRequest) {
+    if (!response) {
+      dispatch(pairingFetchFailed());
+    } else if (selectPairing(getState()) === pairingBeforeRequest) {
       dispatch(receivePairing(response.pairing));
     } else {
       // A change made during the request can be newer than the response.
@@ -94,14 +118,7 @@ export function endPairing(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const pairing = selectPairing(getState());
     if (!pairing) return;
-    const delivery = dispatch(
-      enqueueRequest({
-        kind: END_PAIRING_KIND,
-        priority: 'downgrade',
-        request: { route: 'DELETE /pairings/{id}', params: { id: pairing.id } },
-        rejectionMessage: null,
-      }),
-    );
+    const delivery = dispatch(enqueuePairingEnd(pairing.id));
     if (pairing.status === 'active') dispatch(pairingEnded({ pairingId: pairing.id }));
     dispatch(pairingLeft(pairing.id));
     await delivery;

@@ -22,6 +22,13 @@ export function addPartnerListeners(startListening: AppStartListening): void {
     effect: (_action, { dispatch }) => dispatch(fetchPartner()),
   });
 
+  // The socket does not repeat a change that it missed, such as a revoke.
+  startListening({
+    predicate: (action, state) =>
+      clockTicked.match(action) && selectIsForeground(state) && state.partner.hasFetchFailed,
+    effect: (_action, { dispatch }) => dispatch(fetchPartner()),
+  });
+
   // The end of either person's day can reset a streak without any message from the server.
   startListening({
     predicate: (action, state, previousState) =>

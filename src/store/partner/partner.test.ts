@@ -48,6 +48,16 @@ it('refetches when the socket reconnects', async () => {
   expect(selectPartnerToday(app.getState()).steps).toBe(6_000);
 });
 
+it('repeats a fetch that fails after a reconnect', async () => {
+  app.server.setResponse('GET /partner', 'timeout');
+  await receiveSocketMessage(app, { type: 'ready' });
+  app.server.setResponse('GET /partner', { body: { ...PARTNER_VIEW, steps: null } });
+
+  await advanceTime(10_000);
+
+  expect(selectPartner(app.getState()).areStepsHidden).toBe(true);
+});
+
 it('discards a response that a socket message has overtaken', async () => {
   delayResponse(app, 'GET /partner', { body: createView(4_960) });
   void app.dispatch(fetchPartner());

@@ -28,9 +28,15 @@ export interface PartnerState {
   loadedDays: Record<IsoDate, DayProgress[]>;
   /** Counts socket updates, to detect a response that one of them has overtaken. */
   messageCount: number;
+  hasFetchFailed: boolean;
 }
 
-const initialState: PartnerState = { current: null, loadedDays: {}, messageCount: 0 };
+const initialState: PartnerState = {
+  current: null,
+  loadedDays: {},
+  messageCount: 0,
+  hasFetchFailed: false,
+};
 
 const slice = createSlice({
   name: 'partner',
@@ -55,7 +61,11 @@ const slice = createSlice({
         stepsUpdatedAt: ageMs === null ? null : receivedAt - ageMs,
         coupleStreak,
       };
+      state.hasFetchFailed = false;
       if (steps === null) state.loadedDays = {};
+    },
+    partnerFetchFailed(state) {
+      state.hasFetchFailed = true;
     },
     partnerDaysLoaded(
       state,
@@ -79,10 +89,10 @@ const slice = createSlice({
   },
 });
 
-export const { partnerReceived, partnerDaysLoaded } = slice.actions;
+export const { partnerReceived, partnerFetchFailed, partnerDaysLoaded } = slice.actions;
 export const partnerReducer = slice.reducer;
 export const partnerPersistence: SlicePersistence<PartnerState> = {
   version: 1,
   migrations: {},
-  excludedFields: ['loadedDays', 'messageCount'],
+  excludedFields: ['loadedDays', 'messageCount', 'hasFetchFailed'],
 };

@@ -7,7 +7,7 @@ import { createSerialThunk } from '../createSerialThunk';
 import { selectActivePairingId } from '../pairing/selectors';
 import { fetchPairing } from '../pairing/thunks';
 import type { AppThunk } from '../types';
-import { partnerDaysLoaded, partnerReceived } from './slice';
+import { partnerDaysLoaded, partnerFetchFailed, partnerReceived } from './slice';
 
 /** Ignores the view of a pairing that this phone has ended or does not know yet. */
 export function receivePartner(view: ApiSchemas['Partner']): AppThunk {
@@ -35,6 +35,7 @@ export const fetchPartner: () => AppThunk<Promise<void>> = createSerialThunk(
       }
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+      dispatch(partnerFetchFailed());
       if (error.code === 'not_paired') await dispatch(fetchPairing());
     }
   },
