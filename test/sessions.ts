@@ -7,7 +7,7 @@ import { fetchPairing } from '../src/store/pairing/thunks';
 import { chooseStepSource, saveGoals } from '../src/store/profile/thunks';
 import { completeSignIn } from '../src/store/session/thunks';
 import { refreshSteps } from '../src/store/steps/thunks';
-import { advanceTime, type TestStore } from './createTestStore';
+import { advanceTime, TEST_START_TIME, type TestStore } from './createTestStore';
 
 export const ACCOUNT: ApiSchemas['Account'] = {
   id: 'account-1',
@@ -42,6 +42,7 @@ export const PARTNER_VIEW: ApiSchemas['Partner'] = {
   pairingId: ACTIVE_PAIRING.id,
   displayName: 'Jonah',
   startDate: '2027-01-01',
+  serverTime: new Date(TEST_START_TIME).toISOString(),
   steps: { days: [], ageMs: null },
   coupleStreak: { current: 5, best: 9 },
   location: {
@@ -91,7 +92,9 @@ export function listUploadedDays(app: TestStore, accountId = ACCOUNT.id) {
 
 export async function pairWithPartner(app: TestStore, view: Partial<ApiSchemas['Partner']> = {}) {
   app.server.setResponse('GET /pairings/current', { body: { pairing: ACTIVE_PAIRING } });
-  app.server.setResponse('GET /partner', { body: { ...PARTNER_VIEW, ...view } });
+  app.server.setResponse('GET /partner', () => ({
+    body: { ...PARTNER_VIEW, serverTime: new Date().toISOString(), ...view },
+  }));
   await app.dispatch(fetchPairing());
   await advanceTime();
 }

@@ -75,6 +75,22 @@ it("does not show yesterday's count as today's", async () => {
   expect(selectPartnerToday(app.getState())).toBeNull();
 });
 
+it.each([
+  { clock: 'fast', phoneHour: 24, serverHour: 23, expectedSteps: 5_100 },
+  { clock: 'slow', phoneHour: 23, serverHour: 24, expectedSteps: undefined },
+])(
+  "ends the partner's day by the server's time when the phone's clock is an hour $clock",
+  async ({ phoneHour, serverHour, expectedSteps }) => {
+    const serverTime = new Date(2027, 0, 14, serverHour, 30).toISOString();
+    app.server.setResponse('GET /partner', { body: { ...createView(5_100), serverTime } });
+    app.services.clock.setTime(new Date(2027, 0, 14, phoneHour, 30).getTime());
+
+    await openApp(app);
+
+    expect(selectPartnerToday(app.getState())?.steps).toBe(expectedSteps);
+  },
+);
+
 it('forgets loaded days when the partner hides steps', async () => {
   app.server.setResponse('GET /partner/steps', { body: createView(9_000, '2027-01-02') });
   await app.dispatch(fetchPartnerDays({ from: '2027-01-01', to: '2027-01-31' }));

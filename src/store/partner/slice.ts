@@ -14,7 +14,7 @@ export interface Partner {
   /** The first date whose steps are shared. */
   startDate: IsoDate | null;
   areStepsHidden: boolean;
-  /** The latest days since the pairing began, oldest first. Empty while steps are hidden. */
+  /** The latest shared days, oldest first, with boundaries by this phone's clock. */
   days: DayProgress[];
   /** When the partner's phone last uploaded steps, by this phone's clock. */
   stepsUpdatedAt: number | null;
@@ -38,6 +38,10 @@ const initialState: PartnerState = {
   hasFetchFailed: false,
 };
 
+function shiftDay(day: DayProgress, offsetMs: number): DayProgress {
+  return { ...day, startsAt: day.startsAt + offsetMs, endsAt: day.endsAt + offsetMs };
+}
+
 const slice = createSlice({
   name: 'partner',
   initialState,
@@ -48,16 +52,17 @@ const slice = createSlice({
       action: PayloadAction<{ view: ApiSchemas['Partner']; receivedAt: number }>,
     ) {
       const {
-        view: { pairingId, displayName, startDate, steps, coupleStreak },
+        view: { pairingId, displayName, startDate, steps, coupleStreak, serverTime },
         receivedAt,
       } = action.payload;
+      const clockOffsetMs = receivedAt - Date.parse(serverTime);
       const ageMs = steps?.ageMs ?? null;
       state.current = {
         pairingId,
         displayName,
         startDate,
         areStepsHidden: steps === null,
-        days: steps?.days.map(parseDay) ?? [],
+        days: steps?.days.map((day) => shiftDay(parseDay(day), clockOffsetMs)) ?? [],
         stepsUpdatedAt: ageMs === null ? null : receivedAt - ageMs,
         coupleStreak,
       };
