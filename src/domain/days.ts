@@ -36,6 +36,8 @@ export interface DayRecord extends DayProgress {
   revision: number;
 }
 
+export const UNKNOWN_COUNT = { steps: null, installationId: null, source: null };
+
 export function isGoalMet({ steps, goal }: Pick<DayProgress, 'steps' | 'goal'>): boolean {
   return steps !== null && steps >= goal;
 }
@@ -64,16 +66,7 @@ export function createDay(
   startsAt = timeZone.getStartOfDate(date),
 ): DayRecord {
   const endsAt = Math.max(startsAt, timeZone.getStartOfDate(addDaysToDate(date, 1)));
-  return {
-    date,
-    startsAt,
-    endsAt,
-    goal,
-    steps: null,
-    installationId: null,
-    source: null,
-    revision: 0,
-  };
+  return { date, startsAt, endsAt, goal, ...UNKNOWN_COUNT, revision: 0 };
 }
 
 /** Discards nothing if `now` is more likely to be wrong than the history. */

@@ -73,6 +73,20 @@ it("moves the boundaries of neighbouring local days to the account's", () => {
   expect(areDaysContiguous(mergeInUtc(localDays, accountDays))).toBe(true);
 });
 
+it("clears a recent local count that overlaps the account's previous day", () => {
+  const localDays = createDays('2026-03-03', [9_000], { timeZone: TOKYO });
+  const accountDays = createDays('2026-03-02', [9_000], { ...OLD_PHONE, timeZone: LOS_ANGELES });
+
+  expect(mergeInUtc(localDays, accountDays).map((day) => day.steps)).toEqual([9_000, null]);
+});
+
+it('keeps a local count for other instants when it is too old to be read again', () => {
+  const localDays = createDays('2026-03-02', Array(8).fill(9_000), { timeZone: LOS_ANGELES });
+  const accountDays = createDays('2026-03-02', [null], { timeZone: TOKYO });
+
+  expect(mergeInUtc(localDays, accountDays)[0].steps).toBe(9_000);
+});
+
 it('fills the dates between the two histories with unknown counts', () => {
   const days = mergeInUtc(createDays('2026-03-05', [100]), createDays('2026-03-02', [8_000]));
 

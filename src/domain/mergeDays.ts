@@ -1,5 +1,5 @@
-import { addDaysToDate, listDates } from './dates';
-import { createDay, isSameWriter, REREAD_DAY_COUNT, type DayRecord } from './days';
+import { addDaysToDate, listDates, type IsoDate } from './dates';
+import { createDay, isSameWriter, REREAD_DAY_COUNT, UNKNOWN_COUNT, type DayRecord } from './days';
 import type { TimeZone } from './timeZone';
 
 interface MergeOptions {
@@ -9,27 +9,46 @@ interface MergeOptions {
   timeZone: TimeZone;
 }
 
+/** A count that reaches into a neighbouring day is cleared, if the next read can replace it. */
+function moveBoundaries(
+  day: DayRecord,
+  { startsAt, endsAt }: Pick<DayRecord, 'startsAt' | 'endsAt'>,
+  canReread: boolean,
+): DayRecord {
+  const isOverlapping = day.startsAt < startsAt || day.endsAt > endsAt;
+  return { ...day, ...(isOverlapping && canReread && UNKNOWN_COUNT), startsAt, endsAt };
+}
+
+/** Both days have the same boundaries. */
 function mergeDay(
-  localDay: DayRecord | undefined,
+  localDay: DayRecord,
   accountDay: DayRecord,
   installationId: string | null,
 ): DayRecord {
-  // A count for other boundaries overlaps a neighbouring day, so it is re-read instead of merged.
-  if (localDay?.startsAt !== accountDay.startsAt || localDay.endsAt !== accountDay.endsAt) {
-    return accountDay;
-  }
-  const isOwnCount = localDay.steps !== null && localDay.installationId === installationId;
-  if (isOwnCount && isSameWriter(localDay, accountDay)) {
+  if (localDay.steps === null) return accountDay;
+  if (localDay.installationId === installationId && isSameWriter(localDay, accountDay)) {
     return localDay.revision > accountDay.revision ? { ...localDay, revision: 0 } : accountDay;
   }
-  const isLocalCountHigher = (localDay.steps ?? -1) > (accountDay.steps ?? -1);
-  return isLocalCountHigher ? { ...localDay, goal: accountDay.goal, revision: 0 } : accountDay;
+  return accountDay.steps === null || localDay.steps > accountDay.steps
+    ? { ...localDay, goal: accountDay.goal, revision: 0 }
+    : accountDay;
+}
+
+/** Returns the dates that the installation backfilled although the account already had a goal. */
+function listBackfilledDates(
+  localDays: readonly DayRecord[],
+  accountDays: readonly DayRecord[],
+): IsoDate[] {
+  return localDays
+    .slice(0, REREAD_DAY_COUNT - 1)
+    .map((day) => day.date)
+    .filter((date) => accountDays.some((accountDay) => accountDay.date < date));
 }
 
 /**
  * Merges the phone's days with the account's into contiguous days. Both are sorted by date. The
- * account's boundaries and goals win. A day that differs from the account's has revision 0, and a
- * date that neither side has takes `goal`.
+ * account's boundaries and goals win. A day that differs from the account's has revision 0. A date
+ * that neither side has, or that the phone backfilled under its onboarding goal, takes `goal`.
  */
 export function mergeDays(
   localDays: readonly DayRecord[],
@@ -41,31 +60,24 @@ export function mergeDays(
   const dates = [...localDayByDate.keys(), ...accountDayByDate.keys()].sort();
   const from = dates.at(0);
   const to = dates.at(-1);
-  if (!from || !to) {
-    return [];
-  }
-
-  // An installation backfills its first days under the onboarding goal, not the one then in force.
-  const backfilledDates = localDays
-    .slice(0, REREAD_DAY_COUNT - 1)
-    .map((day) => day.date)
-    .filter((date) => accountDays.some((accountDay) => accountDay.date < date));
+  if (!from || !to) return [];
+  const backfilledDates = listBackfilledDates(localDays, accountDays);
+  const firstRereadDate = addDaysToDate(to, 1 - REREAD_DAY_COUNT);
 
   const mergedDays: DayRecord[] = [];
   for (const date of listDates({ from, to })) {
-    const localDay = localDayByDate.get(date);
+    const localDay = localDayByDate.get(date) ?? createDay(date, goal, timeZone);
     const accountDay = accountDayByDate.get(date);
+    const canReread = date >= firstRereadDate;
     if (accountDay) {
-      mergedDays.push(mergeDay(localDay, accountDay, installationId));
+      const movedDay = moveBoundaries(localDay, accountDay, canReread);
+      mergedDays.push(mergeDay(movedDay, accountDay, installationId));
     } else {
-      const day = localDay ?? createDay(date, goal, timeZone);
-      const endsAt = accountDayByDate.get(addDaysToDate(date, 1))?.startsAt ?? day.endsAt;
-      const startsAt = mergedDays.at(-1)?.endsAt ?? Math.min(day.startsAt, endsAt);
+      const endsAt = accountDayByDate.get(addDaysToDate(date, 1))?.startsAt ?? localDay.endsAt;
+      const startsAt = mergedDays.at(-1)?.endsAt ?? Math.min(localDay.startsAt, endsAt);
       mergedDays.push({
-        ...day,
-        startsAt,
-        endsAt: Math.max(startsAt, endsAt),
-        goal: backfilledDates.includes(date) ? goal : day.goal,
+        ...moveBoundaries(localDay, { startsAt, endsAt: Math.max(startsAt, endsAt) }, canReread),
+        goal: backfilledDates.includes(date) ? goal : localDay.goal,
         revision: 0,
       });
     }
