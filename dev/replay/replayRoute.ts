@@ -8,7 +8,7 @@ const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 
 type Column = (typeof COLUMNS)[number];
 
-export interface RouteReplayResult {
+interface RouteReplayResult {
   distanceM: number;
 }
 

@@ -15,7 +15,7 @@ const YEAR_LAST_PATTERNS = ['d-M-y', 'M-d-y'];
 
 type StepRow = CsvRow<'date' | 'steps'>;
 
-export interface StepReplayResult {
+interface StepReplayResult {
   totalSteps: number;
   currentStreak: number;
   bestStreak: number;

@@ -15,7 +15,7 @@ type Endpoint = {
 type Operations = { [Entry in Endpoint as Entry['route']]: Entry['operation'] };
 
 /** A method and a path from openapi.json, such as `PUT /steps/{date}`. */
-export type ApiRoute = keyof Operations;
+type ApiRoute = keyof Operations;
 
 interface JsonContent<Body> {
   content: { 'application/json': Body };

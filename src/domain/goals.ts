@@ -1,6 +1,6 @@
 import { parseWholeNumber } from './wholeNumbers';
 
-export type GoalKind = 'daily' | 'weekly';
+type GoalKind = 'daily' | 'weekly';
 
 export interface Goals {
   dailyGoal: number;
@@ -15,7 +15,7 @@ const GOAL_LIMITS: Record<GoalKind, { min: number; max: number }> = {
 };
 
 /** `message` is text for the user. */
-export type GoalParseResult = { isValid: true; goal: number } | { isValid: false; message: string };
+type GoalParseResult = { isValid: true; goal: number } | { isValid: false; message: string };
 
 export function parseGoal(text: string, kind: GoalKind): GoalParseResult {
   const goal = parseWholeNumber(text);

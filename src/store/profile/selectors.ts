@@ -3,7 +3,7 @@ import type { LocalePreferences } from '../../services/locale/Locale';
 import type { RootState } from '../types';
 import type { SyncedProfile } from './slice';
 
-export type Profile = SyncedProfile & LocalePreferences;
+type Profile = SyncedProfile & LocalePreferences;
 
 export function selectIsOnboarded(state: RootState): boolean {
   return state.profile.isOnboarded;

@@ -11,8 +11,8 @@ import { selectAccountId, selectIsSignedIn, selectIsSignOutPending } from './sel
 import { addressReceived } from './slice';
 import { saveToken } from './token';
 
-export type SignInAddress = ApiRequest<'POST /auth/email' | 'POST /auth/phone'>['body'];
-export type SignInCredentials = ApiRequest<'POST /auth/verify'>['body'];
+type SignInAddress = ApiRequest<'POST /auth/email' | 'POST /auth/phone'>['body'];
+type SignInCredentials = ApiRequest<'POST /auth/verify'>['body'];
 
 export function fetchSignInMethods(): AppThunk<Promise<ApiResponse<'GET /auth/methods'>>> {
   return callPublicApi({ route: 'GET /auth/methods' });

@@ -9,10 +9,11 @@ import { callApi } from '../connection/callApi';
 import { createSerialThunk } from '../createSerialThunk';
 import { flushOutbox } from '../outbox/thunks';
 import { selectProfile } from '../profile/selectors';
-import { selectAccountId, selectIsSignedIn } from '../session/selectors';
+import { selectIsSignedIn } from '../session/selectors';
 import type { AppThunk, RootState } from '../types';
-import { selectDays, selectOwnerKey } from './selectors';
-import { daysOwnerChanged, earlierStepsFound, findMaxRevision, historyMerged } from './slice';
+import { recordEarlierSteps } from './accountSwitch';
+import { selectDays } from './selectors';
+import { findMaxRevision, historyMerged } from './slice';
 import { refreshSteps, saveAllDays, updateToday } from './thunks';
 import { enqueueStepUpload } from './upload';
 
@@ -22,30 +23,6 @@ function selectNeedsHistoryMerge(state: RootState): boolean {
   const { uploadedRevision, mergeId } = state.steps;
   const isMerged = uploadedRevision !== null && mergeId === state.stepHistory.mergeId;
   return selectIsSignedIn(state) && !isMerged;
-}
-
-/** Lets the day of an account switch continue from the count that the account already had. */
-function recordEarlierSteps(accountDays: DayRecord[]): AppThunk {
-  return (dispatch, getState) => {
-    const time = getState().steps.accountSwitch?.time;
-    if (time === undefined) return;
-    const day = accountDays.find(({ startsAt, endsAt }) => startsAt <= time && time < endsAt);
-    if (day?.steps) dispatch(earlierStepsFound(day.steps));
-  };
-}
-
-/** Sets the days of the previous account aside, and restores those of the current account. */
-export function switchDaysOwner(): AppThunk {
-  return (dispatch, getState, { clock }) => {
-    const state = getState();
-    const accountId = selectAccountId(state);
-    const previousAccountId = state.steps.accountId;
-    if (accountId === null || previousAccountId === null || accountId === previousAccountId) return;
-    const days = state.stepHistory.daysByOwner[selectOwnerKey(state, accountId)] ?? [];
-    const previous = { ownerKey: selectOwnerKey(state), days: selectDays(state) };
-    dispatch(daysOwnerChanged({ accountId, days, previous, time: clock.getTime() }));
-    dispatch(recordEarlierSteps(days));
-  };
 }
 
 function downloadDays(from?: IsoDate): AppThunk<Promise<DayRecord[]>> {

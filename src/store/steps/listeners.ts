@@ -5,7 +5,8 @@ import { appForegrounded, clockTicked, signedIn, socketConnected, storeRestored 
 import { requestDelivered, requestRejected } from '../outbox/slice';
 import { selectProfile } from '../profile/selectors';
 import type { AppStartListening, AppThunk, RootState } from '../types';
-import { mergeAccountHistory, switchDaysOwner } from './history';
+import { switchDaysOwner } from './accountSwitch';
+import { mergeAccountHistory } from './history';
 import { refreshSteps, refreshToday, updateToday } from './thunks';
 import {
   discardStepUpload,

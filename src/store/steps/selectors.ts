@@ -18,7 +18,7 @@ import type { RootState } from '../types';
 
 const FIRST_OWNER_KEY = 'first';
 
-export interface WeekProgress {
+interface WeekProgress {
   range: DateRange;
   /** The week's days up to today. */
   days: DayRecord[];
