@@ -1,6 +1,8 @@
 import { createTestStore } from '../../test/createTestStore';
 import { completeOnboarding } from '../../test/sessions';
 import { createAppRuntime } from './createAppRuntime';
+import { appBackgrounded } from './events';
+import { permissionRequested } from './notifications/slice';
 import { selectIsOnboarded } from './profile/selectors';
 
 async function createOnboardedServices() {
@@ -52,4 +54,16 @@ it('completes the launch and reports the error when a stored slice is malformed'
   await createAppRuntime(services).waitUntilRestored();
 
   expect(services.crashReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
+});
+
+it('stores pending changes without a timer when the app enters the background', async () => {
+  const { dispatch, services } = await createTestStore();
+  dispatch(permissionRequested());
+
+  dispatch(appBackgrounded());
+  await new Promise((resolve) => setImmediate(resolve));
+
+  expect(await services.storage.getItem('persist:notifications')).toContain(
+    '"hasRequestedPermission":"true"',
+  );
 });

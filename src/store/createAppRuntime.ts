@@ -3,7 +3,7 @@ import type { Persistor } from 'redux-persist';
 import type { Services } from '../services/Services';
 import { addListeners } from './addListeners';
 import { updateCurrentTimeIfDue } from './clock/thunks';
-import { toastRequested } from './events';
+import { appBackgrounded, toastRequested } from './events';
 import { restoreStore } from './lifecycle';
 import { handleLocationFixes } from './location/tasks';
 import { createPersistence } from './persistence';
@@ -19,6 +19,8 @@ export interface AppRuntime {
    * or the next task, tries again.
    */
   waitUntilRestored(): Promise<unknown>;
+  /** Stores pending changes at once. Otherwise a timer does, and Android pauses timers in the background. */
+  flushState(): Promise<void>;
   /** Runs `thunk` on the restored store and resolves once the resulting state is stored. */
   runTask(thunk: AppThunk<unknown>): Promise<void>;
 }
@@ -71,13 +73,19 @@ export function createAppRuntime(services: Services): AppRuntime {
   }
   ensureRestored().catch((error: unknown) => services.crashReporter.reportError(error));
 
-  async function runTask(thunk: AppThunk<unknown>): Promise<void> {
+  async function flushState(): Promise<void> {
     const persistor = await ensureRestored();
+    await persistor.flush();
+  }
+  listeners.startListening({ actionCreator: appBackgrounded, effect: flushState });
+
+  async function runTask(thunk: AppThunk<unknown>): Promise<void> {
+    await ensureRestored();
     store.dispatch(updateCurrentTimeIfDue());
     try {
       await store.dispatch(thunk);
     } finally {
-      await persistor.flush();
+      await flushState();
     }
   }
   services.location.setFixHandler((fixes) => runTask(handleLocationFixes(fixes)));
@@ -86,6 +94,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     store,
     startListening: listeners.startListening,
     waitUntilRestored: ensureRestored,
+    flushState,
     runTask,
   };
 }

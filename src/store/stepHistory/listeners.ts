@@ -1,3 +1,0 @@
-import type { AppStartListening } from '../types';
-
-export function addStepHistoryListeners(_startListening: AppStartListening): void {}
