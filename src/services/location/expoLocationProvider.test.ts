@@ -35,6 +35,7 @@ async function runLocationTask(taskBody) {
 }
 
 afterEach(() => {
+  jest.useRealTimers();
   jest.restoreAllMocks();
   jest.resetAllMocks();
 });
@@ -88,14 +89,18 @@ describe('the location task', () => {
     ]);
   });
 
-  it('shifts Android fixes to a device clock that is an hour fast', async () => {
+  it.each([
+    ['shifts them if the device clock is fast', 2000, [3_600_000, 3_602_000]],
+    ['keeps their times if the system delayed them', 3_602_000, [0, 2000]],
+  ])('given Android fixes an hour old, %s', async (_name, currentFixTime, expectedTimes) => {
     jest.replaceProperty(Platform, 'OS', 'android');
     jest.spyOn(Date, 'now').mockReturnValue(3_602_000);
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: {}, timestamp: currentFixTime });
     const locations = [0, 2000].map((timestamp) => ({ coords: {}, timestamp }));
 
     const fixes = await runLocationTask({ data: { locations }, error: null });
 
-    expect(fixes.map(({ time }) => time)).toEqual([3_600_000, 3_602_000]);
+    expect(fixes.map(({ time }) => time)).toEqual(expectedTimes);
   });
 
   it('delivers an empty batch for an iOS location error', async () => {

@@ -1,7 +1,12 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Linking, Platform } from 'react-native';
-import type { LocationFix, LocationPermission, TrackingMode } from '../../domain/location';
+import {
+  isFixRecent,
+  type LocationFix,
+  type LocationPermission,
+  type TrackingMode,
+} from '../../domain/location';
 import type { LocationProvider } from './LocationProvider';
 
 export const LOCATION_TASK_NAME = 'alongside-location';
@@ -51,15 +56,6 @@ function convertToFix({ coords, timestamp }: Location.LocationObject): LocationF
   };
 }
 
-/** Android can stamp fixes with satellite time, which differs from a device clock that is wrong. */
-function alignToDeviceClock(fixes: LocationFix[]): LocationFix[] {
-  const newestFix = fixes.at(-1);
-  if (Platform.OS !== 'android' || !newestFix) return fixes;
-  const offsetMs = Date.now() - newestFix.time;
-  if (Math.abs(offsetMs) <= MAX_DELIVERY_DELAY_MS) return fixes;
-  return fixes.map((fix) => ({ ...fix, time: fix.time + offsetMs }));
-}
-
 async function getPermission(): Promise<LocationPermission> {
   const foreground = await Location.getForegroundPermissionsAsync();
   if (!foreground.granted) {
@@ -92,6 +88,19 @@ function getCurrentFix(): Promise<LocationFix | null> {
   });
 }
 
+/**
+ * Android can stamp fixes with satellite time, which differs from a device clock that is wrong. It
+ * can also deliver a batch late, even after a reboot, so only a current fix shows the offset.
+ */
+async function alignToDeviceClock(fixes: LocationFix[]): Promise<LocationFix[]> {
+  const newestFix = fixes.at(-1);
+  if (Platform.OS !== 'android' || !newestFix) return fixes;
+  if (isFixRecent(newestFix, Date.now(), MAX_DELIVERY_DELAY_MS)) return fixes;
+  const currentFix = await getCurrentFix();
+  const offsetMs = currentFix ? Date.now() - currentFix.time : 0;
+  return fixes.map((fix) => ({ ...fix, time: fix.time + offsetMs }));
+}
+
 export const expoLocationProvider: LocationProvider = {
   getPermission,
 
@@ -108,8 +117,10 @@ export const expoLocationProvider: LocationProvider = {
 
   setFixHandler(handler) {
     // iOS runs the task with an error and no data when it cannot determine the position.
-    defineTask<{ locations?: Location.LocationObject[] } | null>(LOCATION_TASK_NAME, ({ data }) =>
-      handler(alignToDeviceClock((data?.locations ?? []).map(convertToFix))),
+    defineTask<{ locations?: Location.LocationObject[] } | null>(
+      LOCATION_TASK_NAME,
+      async ({ data }) =>
+        handler(await alignToDeviceClock((data?.locations ?? []).map(convertToFix))),
     );
   },
 

@@ -3,9 +3,11 @@ import { ApiError, isRetryableError } from '../../api/ApiError';
 import { isFixRecent } from '../../domain/location';
 import type { SharingMode } from '../../domain/sharing';
 import { callApi } from '../connection/callApi';
+import { selectIsForeground } from '../connection/selectors';
 import { selectGrant, selectIsConsentSettled, selectIsPointFrozen } from '../consent/selectors';
 import { fetchConsent, handlePublishRefusal } from '../consent/serverConsent';
 import { createSerialThunk } from '../createSerialThunk';
+import { selectStridePrompt } from '../stride/selectors';
 import type { AppThunk, RootState } from '../types';
 import { createOutgoingFix, selectPublishableFix } from './outgoingFix';
 import { selectCurrentFix } from './selectors';
@@ -22,6 +24,8 @@ const PROVIDER_SILENCE_TIMEOUT_MS = 30_000;
 function isPublishDue(state: RootState, time: number): boolean {
   const grant = selectGrant(state);
   if (!grant || !selectIsConsentSettled(state)) return false;
+  // A heartbeat would turn Stale into Paused at a position that the walker may have left long ago.
+  if (selectStridePrompt(state) === 'restoredPaused' && !selectIsForeground(state)) return false;
 
   // Absolute differences keep the intervals finite after the device clock is set back.
   const { arrival, version } = state.consent;

@@ -2,10 +2,12 @@ import { advanceTime } from '../../../test/createTestStore';
 import {
   createSharingWalker,
   getSharingStatus,
+  listSentFixes,
   MINUTE_MS,
   moveWalker,
   storeOnlySlice,
 } from '../../../test/createWalker';
+import { openApp } from '../../../test/sessions';
 import { getElapsedMs, getStride, startTestStride } from '../../../test/strides';
 import { splitSegments } from '../../domain/route';
 import { selectStridePoints, selectStridePrompt } from './selectors';
@@ -86,5 +88,26 @@ describe('a stride that continued for 40 of 60 minutes without the process', () 
     const restartedApp = await restartAfterSteps(app);
 
     expect(getStride(restartedApp).distanceM).toBeCloseTo(distanceM + 2880);
+  });
+});
+
+describe('the last point of a stride that a background launch paused', () => {
+  async function restartInBackground() {
+    const { app } = await createSharingWalker();
+    const restartedApp = await app.restartApp(30 * MINUTE_MS);
+    await advanceTime(MINUTE_MS);
+    return restartedApp;
+  }
+
+  it('is not sent again as if it were current', async () => {
+    expect(listSentFixes(await restartInBackground())).toHaveLength(1);
+  });
+
+  it('becomes the heartbeat once the walker sees the pause', async () => {
+    const app = await restartInBackground();
+
+    await openApp(app);
+
+    expect(listSentFixes(app)).toHaveLength(2);
   });
 });
