@@ -1,11 +1,13 @@
 import type { Request, Route, WebSocketRoute } from '@playwright/test';
 import type { Phone } from './phone';
 
-/** Passes the first `count` requests that match `endpoint`, such as `PUT /consent`, to `handler`. */
-async function interceptRequests(
+/**
+ * Passes the next request that matches `endpoint`, such as `PUT /consent`, to `handler`, and then
+ * adds it to the returned array.
+ */
+async function interceptNextRequest(
   { page }: Phone,
   endpoint: string,
-  count: number,
   handler: (route: Route) => unknown,
 ) {
   const [method, path] = endpoint.split(' ');
@@ -13,7 +15,7 @@ async function interceptRequests(
   await page.route(
     (url) => url.pathname.startsWith(path),
     (route) => {
-      if (route.request().method() !== method || requests.length >= count) return route.fallback();
+      if (route.request().method() !== method || requests.length > 0) return route.fallback();
       requests.push(route.request());
       return handler(route);
     },
@@ -23,20 +25,20 @@ async function interceptRequests(
 
 /** The server commits the next request, and its response never arrives. */
 export function dropNextResponse(phone: Phone, endpoint: string) {
-  return interceptRequests(phone, endpoint, 1, async (route) => {
+  return interceptNextRequest(phone, endpoint, async (route) => {
     await route.fetch();
     await route.abort('connectionreset');
   });
 }
 
-/** The server commits the next request, and its response takes longer than the app waits. */
+/** The server commits the next request, and its response exceeds the app's request timeout. */
 export function stallNextResponse(phone: Phone, endpoint: string) {
-  return interceptRequests(phone, endpoint, 1, (route) => route.fetch());
+  return interceptNextRequest(phone, endpoint, (route) => route.fetch());
 }
 
 /** The next request fails on the phone. The returned function delivers it to the server later. */
 export async function delayNextRequest(phone: Phone, endpoint: string) {
-  const requests = await interceptRequests(phone, endpoint, 1, (route) => route.abort('timedout'));
+  const requests = await interceptNextRequest(phone, endpoint, (route) => route.abort('timedout'));
   return {
     requests,
     deliverRequest: async () => (await phone.page.request.fetch(requests[0])).status(),
@@ -44,7 +46,7 @@ export async function delayNextRequest(phone: Phone, endpoint: string) {
 }
 
 export function refuseNextRequest(phone: Phone, endpoint: string, status: number, code: string) {
-  return interceptRequests(phone, endpoint, 1, (route) =>
+  return interceptNextRequest(phone, endpoint, (route) =>
     route.fulfill({ status, json: { code, message: code } }),
   );
 }
