@@ -2,16 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Coordinates } from '../../domain/coordinates';
-import {
-  areCamerasSimilar,
-  calculateCircleCorners,
-  fitCamera,
-  type Camera,
-} from '../../domain/mapProjection';
+import { calculateCircleCorners, fitCamera } from '../../domain/mapProjection';
 import type { MapOverlays } from '../../services/map/MapView';
 import { spacing, useTheme } from '../../theme';
 import { IconCircle, Text } from '../ui';
+import { MapButton } from './MapButton';
 import { useLayoutSize } from './useLayoutSize';
+import { useMapCamera } from './useMapCamera';
 
 export interface MapInsets {
   topInset?: number;
@@ -34,15 +31,7 @@ function listCoordinates({ markers, circles, polylines }: MapOverlays): Coordina
   ];
 }
 
-/** Every camera change discards the user's pan and zoom, so small changes are ignored. */
-function useStableCamera(camera: Camera | null): Camera | null {
-  const [stableCamera, setStableCamera] = useState(camera);
-  if (camera && stableCamera && areCamerasSimilar(stableCamera, camera)) return stableCamera;
-  if (camera) setStableCamera(camera);
-  return camera;
-}
-
-/** The app's one map: fills its parent and keeps all of `overlays` in view. */
+/** The app's one map: fills its parent and keeps `overlays` in view until the user touches it. */
 export function FittedMap({
   label,
   overlays,
@@ -52,47 +41,72 @@ export function FittedMap({
   const { MapView } = useServices();
   const { colors, isDark } = useTheme();
   const [layout, handleLayout] = useLayoutSize();
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [recenterCount, setRecenterCount] = useState(0);
   const size = layout && { width: layout.width, height: Math.max(1, layout.height - bottomInset) };
-  const camera = useStableCamera(
+  const camera = useMapCamera(
     size &&
       fitCamera(listCoordinates(overlays), {
         size,
         topInset,
         padding: PADDING_FRACTION * Math.min(size.width, size.height - topInset),
       }),
+    isFollowing,
   );
 
+  function recenterMap(): void {
+    setIsFollowing(true);
+    setRecenterCount(recenterCount + 1);
+  }
+
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      onLayout={handleLayout}
-      style={[styles.map, { backgroundColor: colors.surfaceAlt }]}
-    >
-      {size && camera && (
-        <MapView
-          {...overlays}
-          camera={camera}
-          size={size}
-          bottomInset={bottomInset}
-          colorScheme={isDark ? 'dark' : 'light'}
-          fallback={
-            <View style={[styles.fallback, { paddingTop: topInset, paddingBottom: bottomInset }]}>
-              <IconCircle icon="map-outline" tone="neutral" size={56} />
-              <Text variant="callout" color="textSecondary" align="center">
-                Maps aren’t available in this version of Alongside. Walks and sharing still work.
-              </Text>
-            </View>
-          }
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        onLayout={handleLayout}
+        onTouchStart={() => setIsFollowing(false)}
+        style={[styles.map, { backgroundColor: colors.surfaceAlt }]}
+      >
+        {size && camera && (
+          <MapView
+            // A panned native map ignores an unchanged `camera`, so recentering remounts it.
+            key={recenterCount}
+            {...overlays}
+            camera={camera}
+            size={size}
+            bottomInset={bottomInset}
+            colorScheme={isDark ? 'dark' : 'light'}
+            fallback={
+              <View
+                onTouchStart={(event) => event.stopPropagation()}
+                style={[styles.fallback, { paddingTop: topInset, paddingBottom: bottomInset }]}
+              >
+                <IconCircle icon="map-outline" tone="neutral" size={56} />
+                <Text variant="callout" color="textSecondary" align="center">
+                  Maps aren’t available in this version of Alongside. Walks and sharing still work.
+                </Text>
+              </View>
+            }
+          />
+        )}
+      </View>
+      {!isFollowing && (
+        <MapButton
+          icon="locate"
+          label="Re-centre"
+          onPress={recenterMap}
+          style={[styles.recenterButton, { bottom: bottomInset + spacing.md }]}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
+  recenterButton: { position: 'absolute', right: spacing.md },
   fallback: {
     flex: 1,
     alignItems: 'center',
