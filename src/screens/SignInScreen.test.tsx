@@ -94,3 +94,13 @@ it('creates no invite when sign-in restores an active pairing', async () => {
   expect(screen.getByText('You’re paired with Jonah')).toBeVisible();
   expect(app.server.listRequests('POST /pairings')).toEqual([]);
 });
+
+it('returns from the code to the typed address on the system back action', async () => {
+  const { navigationRef } = await renderSignIn();
+  await requestCode();
+
+  act(() => navigationRef.goBack());
+  await advanceUiTime();
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(ACCOUNT.email);
+});

@@ -7,6 +7,7 @@ import { LinkConfirmation } from '../components/signIn/LinkConfirmation';
 import type { SignInTarget } from '../components/signIn/signInMethods';
 import { showToast } from '../components/ui';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useBackOverride } from '../hooks/useBackOverride';
 import { useGoBack } from '../hooks/useGoBack';
 import { useRequest } from '../hooks/useRequest';
 import type { RootScreenProps } from '../navigation/types';
@@ -52,6 +53,13 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const [target, setTarget] = useState<SignInTarget>({ method: 'email', address: '' });
   const [isCodeSent, setIsCodeSent] = useState(false);
   const isComplete = isSignedIn && !requestStatus.isPending;
+
+  function editAddress(): void {
+    clearError();
+    setIsCodeSent(false);
+  }
+
+  useBackOverride(isCodeSent && !token && !isSignedIn, editAddress);
 
   useEffect(() => {
     if (!isComplete) return;
@@ -104,10 +112,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
         onResend={async () => {
           if (await sendCode(target)) showToast('A new code is on its way.', 'success');
         }}
-        onBack={() => {
-          clearError();
-          setIsCodeSent(false);
-        }}
+        onBack={editAddress}
       />
     );
   }
