@@ -1,9 +1,8 @@
-import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import type { PurchaseOutcome, PurchaseStatus } from '../../domain/purchaseStatus';
-import { Notice } from '../ui';
+import { Notice, type NoticeProps } from '../ui';
 
-const NOTICES: Record<PurchaseOutcome, ComponentProps<typeof Notice> & { title: string }> = {
+const NOTICES: Record<PurchaseOutcome, NoticeProps> = {
   pending: {
     tone: 'plus',
     icon: 'hourglass-outline',
@@ -59,8 +58,5 @@ export function isPurchaseOutcome(status: PurchaseStatus): status is PurchaseOut
 }
 
 export function PurchaseNotice({ outcome }: { outcome: PurchaseOutcome }): ReactElement {
-  const notice = NOTICES[outcome];
-  // iOS has no live regions.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(notice.title), [notice]);
-  return <Notice {...notice} />;
+  return <Notice isAlert {...NOTICES[outcome]} />;
 }

@@ -1,7 +1,7 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { Notice } from '../ui';
+import type { ReactElement } from 'react';
+import { Notice, type NoticeProps } from '../ui';
 
-export type NoticeContent = ComponentProps<typeof Notice> & { title: string };
+export type NoticeContent = NoticeProps & { title: string };
 
 interface NoticeListProps {
   notices: NoticeContent[];

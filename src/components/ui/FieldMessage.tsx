@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldMessageProps {
   error?: string;
@@ -10,9 +10,7 @@ interface FieldMessageProps {
 
 /** The line under a field: `error` if there is one, otherwise `hint`. */
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   if (error) {
     return (

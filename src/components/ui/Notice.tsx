@@ -6,13 +6,16 @@ import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
-interface NoticeProps {
+export interface NoticeProps {
   message: ReactNode;
   title?: string;
   tone?: ToneName;
   icon?: IconName;
   action?: ButtonAction;
+  /** Announces the notice to screen readers. Errors and warnings are alerts by default. */
+  isAlert?: boolean;
 }
 
 export function Notice({
@@ -21,12 +24,15 @@ export function Notice({
   tone = 'neutral',
   icon = tone === 'danger' ? 'alert-circle-outline' : 'information-circle-outline',
   action,
+  isAlert = tone === 'danger' || tone === 'warning',
 }: NoticeProps): ReactElement {
   const { tones } = useTheme();
+  const summary = title ?? message;
+  useAnnouncement(isAlert && typeof summary === 'string' ? summary : undefined);
+
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon} tone={tone} />

@@ -16,7 +16,7 @@ export { IconCircle } from './IconCircle';
 export { LinkBanner } from './LinkBanner';
 export { ListRow } from './ListRow';
 export { ListSection } from './ListSection';
-export { Notice } from './Notice';
+export { Notice, type NoticeProps } from './Notice';
 export { OptionGroup } from './OptionGroup';
 export { OptionRow } from './OptionRow';
 export { ProgressBar } from './ProgressBar';

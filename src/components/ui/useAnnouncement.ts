@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Speaks `message` whenever it appears or changes. iOS ignores `aria-live` and the alert role. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
