@@ -5,8 +5,14 @@ import { selectPairing } from '../store/pairing/selectors';
 import { selectHasSessionExpired, selectIsSignedIn } from '../store/session/selectors';
 import { useAppSelector } from './useAppStore';
 
-/** Returns what Home and Together show in place of the partner. */
-export function usePairingPrompt(): PairingPrompt {
+const DEFAULT_UNPAIRED_CONTENT: Omit<PairingPrompt, 'action'> = {
+  icon: 'person-add',
+  title: 'Better with two',
+  message: 'Follow each other’s steps, send a cheer and build a streak together.',
+};
+
+/** Returns what a screen shows in place of the partner; `unpairedContent` if nothing is pending. */
+export function usePairingPrompt(unpairedContent = DEFAULT_UNPAIRED_CONTENT): PairingPrompt {
   const navigation = useNavigation();
   const pairing = useAppSelector(selectPairing);
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
@@ -45,9 +51,7 @@ export function usePairingPrompt(): PairingPrompt {
     };
   }
   return {
-    icon: 'person-add',
-    title: 'Better with two',
-    message: 'Follow each other’s steps, send a cheer and build a streak together.',
+    ...unpairedContent,
     action: { label: 'Invite a partner', onPress: openPairing },
   };
 }

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createSharingWalker, createWalker } from '../../test/createWalker';
 import { advanceUiTime, pressControl, renderScreen } from '../../test/renderScreen';
+import { signOut } from '../store/session/thunks';
 
 async function renderContinuousSheet() {
   const { app, backend } = await createWalker();
@@ -59,4 +60,13 @@ it('changes the level of the running stride', async () => {
   await pressControl(/^Approximate/, 'radio');
 
   expect(backend.getVisibleLevel()).toBe('approximate');
+});
+
+it('offers sign-in instead of an invite after signing out of a pairing', async () => {
+  const { app } = await createWalker();
+  await renderScreen(app, 'SharingSettings');
+
+  await act(() => app.dispatch(signOut()));
+
+  expect(screen.getByRole('button', { name: 'Sign in again' })).toBeVisible();
 });

@@ -26,6 +26,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useConsentChange } from '../hooks/useConsentChange';
 import { useContinuousSharing } from '../hooks/useContinuousSharing';
 import { useLocationNotices } from '../hooks/useLocationNotices';
+import { usePairingPrompt } from '../hooks/usePairingPrompt';
 import { useSharingSummary } from '../hooks/useSharingSummary';
 import { useStrideLevelOptions } from '../hooks/useStrideLevelOptions';
 import type { RootScreenProps } from '../navigation/types';
@@ -42,6 +43,13 @@ import { selectProfile } from '../store/profile/selectors';
 interface SectionProps {
   partnerName: string;
 }
+
+const UNPAIRED_CONTENT = {
+  icon: 'shield-checkmark',
+  title: 'You’re not paired',
+  message:
+    'Once you pair with someone you trust, you choose here what they can see. Location starts off.',
+} as const;
 
 function VisibilityNotice({ summary }: { summary: SharingSummary }): ReactElement {
   const { partnerName, visibleData, locationNote, icon } = summary;
@@ -62,7 +70,9 @@ function StepSharingSection(): ReactElement {
 
   function getDescription(): string {
     if (isSharingPending) return PENDING_UPGRADE_LABEL;
-    return isHidingPending ? 'Still visible until this goes through' : 'Steps, goal and streak';
+    return isHidingPending
+      ? 'Still visible until this goes through'
+      : 'Daily steps, goal and couple streak';
   }
 
   return (
@@ -195,18 +205,13 @@ export function SharingSettingsScreen({
 }: RootScreenProps<'SharingSettings'>): ReactElement {
   const summary = useSharingSummary();
   const notices = useLocationNotices();
+  const pairingPrompt = usePairingPrompt(UNPAIRED_CONTENT);
 
   if (!summary) {
     return (
       <Screen title="Sharing" onBack={navigation.goBack}>
         <NoticeList notices={notices} />
-        <EmptyState
-          icon="shield-checkmark"
-          tone="partner"
-          title="You’re not paired"
-          message="Once you pair with someone you trust, you choose here what they can see. Location starts off."
-          action={{ label: 'Invite a partner', onPress: () => navigation.navigate('Pairing') }}
-        />
+        <EmptyState tone="partner" {...pairingPrompt} />
       </Screen>
     );
   }
