@@ -23,7 +23,14 @@ export function useMonthReview(month: DateRange): {
   const [failedRequestKey, setFailedRequestKey] = useState<string>();
 
   const { from, to } = month;
-  const requestKey = [partner?.pairingId, from, todayDate, isOffline, retryCount].join();
+  const requestKey = [
+    partner?.pairingId,
+    partner?.startDate,
+    from,
+    todayDate,
+    isOffline,
+    retryCount,
+  ].join();
   const areStepsShared = Boolean(partner?.coupleStreak);
   useEffect(() => {
     if (!areStepsShared) return;

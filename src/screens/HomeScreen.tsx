@@ -70,7 +70,7 @@ function NoticeSection(): ReactElement {
         <Notice
           icon="airplane-outline"
           title={`Today ends at ${formatTime(shiftedDayEnd)} on ${formatDate(shiftedDayEnd, 'weekday')}`}
-          message="Your time zone changed. Every step still counts once."
+          message="Your time zone or clock changed. Every step still counts once."
         />
       )}
     </>
