@@ -3,6 +3,8 @@ import type { Logger } from 'pino';
 
 export const DEFAULT_POOL_SIZE = 10;
 const DATABASE_TIMEOUT_MS = 10_000;
+/** Detects a half-open connection, so it exceeds the timeouts that PostgreSQL enforces. */
+const RESPONSE_TIMEOUT_MS = 12_000;
 
 export function createPool(databaseUrl: string, logger: Logger, size = DEFAULT_POOL_SIZE): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -17,6 +19,7 @@ export function createPool(databaseUrl: string, logger: Logger, size = DEFAULT_P
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
     statement_timeout: DATABASE_TIMEOUT_MS,
     idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
+    query_timeout: RESPONSE_TIMEOUT_MS,
   });
 
   // An `error` event without a listener ends the process. The pool listens only to idle clients.
