@@ -64,7 +64,7 @@ export function mergeDay(stored: DayRecord | undefined, upload: DayRecord): DayR
     return null;
   }
   const { startsAt, endsAt } = isSameInstallation ? upload : stored;
-  const { goal, revision } = isNewer ? upload : stored;
+  const { goal } = isNewer ? upload : stored;
   const { steps, installationId, source } = isCountReplaced ? upload : stored;
-  return { date: upload.date, startsAt, endsAt, goal, revision, steps, installationId, source };
+  return { ...upload, startsAt, endsAt, goal, steps, installationId, source };
 }

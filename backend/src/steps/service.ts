@@ -47,6 +47,7 @@ async function claimGoalNotification(
   const today = changedDays.find((day) => hasStarted(day, now) && !hasEnded(day, now));
   return (
     today !== undefined &&
+    today.date >= couple.userStartDate &&
     isGoalMet(today) &&
     (await markGoalNotified(client, couple.userId, today.date)) &&
     (await hasPlus(client, couple.partnerId, now))

@@ -16,7 +16,7 @@ const OTHER_INSTALLATION = { installationId: 'second-installation' };
 const server = useTestServer();
 
 /** Uploads `days` one at a time for a new user, and returns the stored history. */
-async function uploadInOrder(...days) {
+async function uploadDaysInOrder(...days) {
   const user = await createUser(server);
   for (const day of days) {
     await uploadDay(user, day);
@@ -38,7 +38,7 @@ describe('merging', () => {
       9000,
     ],
   ])('%s', async (_name, steps, overrides, expectedSteps) => {
-    const days = await uploadInOrder(
+    const days = await uploadDaysInOrder(
       createDay(START_DATE, 8000),
       createDay(START_DATE, steps, overrides),
     );
@@ -50,11 +50,21 @@ describe('merging', () => {
     const olderDay = createDay(START_DATE, 9000, { goal: 5000 });
     const newerDay = createDay(START_DATE, 8000);
 
-    expect(await uploadInOrder(newerDay, olderDay)).toEqual([newerDay]);
+    expect(await uploadDaysInOrder(newerDay, olderDay)).toEqual([newerDay]);
+  });
+
+  it('accepts later counts from an installation that took over with a lower revision', async () => {
+    const days = await uploadDaysInOrder(
+      createDay(START_DATE, 1000, { revision: 500 }),
+      createDay(START_DATE, 2000, { ...OTHER_INSTALLATION, revision: 1 }),
+      createDay(START_DATE, 8000, { ...OTHER_INSTALLATION, revision: 2 }),
+    );
+
+    expect(days).toMatchObject([{ steps: 8000 }]);
   });
 
   it('changes the goal with an upload that has no count', async () => {
-    const days = await uploadInOrder(
+    const days = await uploadDaysInOrder(
       createDay(START_DATE, 8000),
       createDay(START_DATE, null, { goal: 9000 }),
     );
@@ -70,13 +80,13 @@ describe('merging', () => {
       endsAt: '2026-03-11T00:00:00-07:00',
     });
 
-    const days = await uploadInOrder(storedDay, losAngelesDay);
+    const days = await uploadDaysInOrder(storedDay, losAngelesDay);
 
     expect(days).toMatchObject([{ startsAt: storedDay.startsAt, endsAt: storedDay.endsAt }]);
   });
 
   it('stores 0 and unknown as different values', async () => {
-    const days = await uploadInOrder(...createDays('2026-03-09', [0, null]));
+    const days = await uploadDaysInOrder(...createDays('2026-03-09', [0, null]));
 
     expect(days.map((day) => day.steps)).toEqual([0, null]);
   });
@@ -109,7 +119,7 @@ describe('boundaries', () => {
   ])('stores a %s day as sent', async (_duration, date, startsAt, endsAt) => {
     const day = createDay(date, 100, { startsAt, endsAt });
 
-    expect(await uploadInOrder(day)).toEqual([day]);
+    expect(await uploadDaysInOrder(day)).toEqual([day]);
   });
 
   it.each([
@@ -138,7 +148,7 @@ describe('boundaries', () => {
   it('stores the next day from a phone whose clock is an hour fast', async () => {
     server.clock.setDate('2026-03-10T23:00:00Z');
 
-    expect(await uploadInOrder(createDay('2026-03-11', 10))).toHaveLength(1);
+    expect(await uploadDaysInOrder(createDay('2026-03-11', 10))).toHaveLength(1);
   });
 });
 
@@ -167,7 +177,7 @@ describe('history', () => {
   });
 
   it("returns none of another user's days", async () => {
-    await uploadInOrder(createDay(START_DATE, 8000));
+    await uploadDaysInOrder(createDay(START_DATE, 8000));
 
     expect(await listDays(await createUser(server))).toEqual([]);
   });
