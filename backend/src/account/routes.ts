@@ -1,8 +1,7 @@
 import { defineRoute, type Route } from '../http/route.js';
-import { emitPartnerEvents } from '../partner/events.js';
-import { getAccount, updateAccount } from './queries.js';
+import { getAccount } from './queries.js';
 import { accountSchema, accountUpdateSchema } from './schemas.js';
-import { deleteAccount } from './service.js';
+import { applyAccountUpdate, deleteAccount } from './service.js';
 
 export const accountRoutes: Route[] = [
   defineRoute({
@@ -21,13 +20,7 @@ export const accountRoutes: Route[] = [
     summary: 'Change the given fields of the account',
     body: accountUpdateSchema,
     response: accountSchema,
-    async handle({ context, session, body }) {
-      const account = await updateAccount(context.pool, session.userId, body);
-      if (body.displayName !== undefined) {
-        await emitPartnerEvents(context.pool, session.userId);
-      }
-      return account;
-    },
+    handle: ({ context, session, body }) => applyAccountUpdate(context, session.userId, body),
   }),
 
   defineRoute({

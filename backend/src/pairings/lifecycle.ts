@@ -1,5 +1,6 @@
 import type { PoolClient } from 'pg';
 import type { AppContext } from '../AppContext.js';
+import type { Database } from '../database/query.js';
 import { formatDate } from '../dates.js';
 import { resetConsents } from '../location/lifecycle.js';
 import { emitEvent } from '../realtime/events.js';
@@ -18,9 +19,9 @@ export function listUserIds({ inviter, invitee }: Pairing): string[] {
   return invitee ? [inviter.id, invitee.id] : [inviter.id];
 }
 
-export async function emitPairingChange(client: PoolClient, userIds: string[]): Promise<void> {
+export async function emitPairingChange(database: Database, userIds: string[]): Promise<void> {
   for (const recipientId of userIds) {
-    await emitEvent(client, { type: 'changed', resource: 'pairing', recipientId });
+    await emitEvent(database, { type: 'changed', resource: 'pairing', recipientId });
   }
 }
 

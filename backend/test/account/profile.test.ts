@@ -1,7 +1,12 @@
 import { expect, it } from 'vitest';
 import { expectError } from '../support/errors.js';
 import { connectSocket } from '../support/socket.js';
-import { createPairedUsers, createUser } from '../support/users.js';
+import {
+  createPairedUsers,
+  createPendingPairing,
+  createUser,
+  pairUsers,
+} from '../support/users.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -76,3 +81,23 @@ it("sends a changed name to the partner's socket", async () => {
   const message = await socket.waitForMessage({ type: 'partner' });
   expect(message.partner.displayName).toBe('May');
 });
+
+it.each([
+  ['pending', createPendingPairing],
+  ['active', pairUsers],
+])(
+  'tells the other user to refetch the %s pairing after a name change',
+  async (_status, createPairing) => {
+    const inviter = await createUser(server);
+    const invitee = await createUser(server);
+    await createPairing(inviter, invitee);
+    // A new process has received none of the events of the pairing's creation.
+    const socket = await connectSocket(await server.startPeer(), invitee.token);
+
+    await updateAccount(inviter, { displayName: 'May' }).expect(200);
+
+    await expect
+      .poll(() => socket.messages)
+      .toContainEqual({ type: 'changed', resource: 'pairing' });
+  },
+);
