@@ -1,13 +1,18 @@
 import { defineQuery, type Database } from '../database/query.js';
 
-export interface SignInCode {
+export interface SignInCodeKey {
+  address?: string;
+  linkTokenHash?: Buffer;
+}
+
+interface SignInCode {
   address: string;
   codeHash: Buffer;
   linkTokenHash: Buffer | null;
   expiresAt: Date;
 }
 
-export interface StoredSignInCode extends SignInCode {
+interface StoredSignInCode extends SignInCode {
   failedAttemptCount: number;
 }
 
@@ -59,7 +64,7 @@ export async function saveSignInCode(database: Database, code: SignInCode): Prom
 
 export async function lockSignInCode(
   database: Database,
-  key: { address?: string; linkTokenHash?: Buffer },
+  key: SignInCodeKey,
 ): Promise<StoredSignInCode | null> {
   const [code] = await selectSignInCodeForUpdate(database, [key.address, key.linkTokenHash]);
   return code ?? null;

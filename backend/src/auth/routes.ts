@@ -1,7 +1,5 @@
-import { secondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 import { getClientAddress } from '../http/clientAddress.js';
-import type { RateLimit } from '../http/rateLimiter.js';
 import { definePublicRoute, defineRoute, type Route } from '../http/route.js';
 import {
   emailCodeRequestSchema,
@@ -15,22 +13,14 @@ import { sendEmailCode, sendPhoneCode, verifySignIn } from './service.js';
 import { signOut } from './sessions.js';
 import { renderLinkPage } from './templates.js';
 
-const EMAIL_LIMIT: RateLimit = { name: 'emailsPerIp', maxCount: 60, windowSeconds: secondsInHour };
-const SMS_LIMIT: RateLimit = { name: 'smsPerIp', maxCount: 20, windowSeconds: secondsInHour };
-const VERIFICATION_LIMIT: RateLimit = {
-  name: 'verificationsPerIp',
-  maxCount: 200,
-  windowSeconds: secondsInHour,
-};
-
 export const authRoutes: Route[] = [
   definePublicRoute({
     method: 'get',
     path: '/auth/methods',
     operationId: 'getSignInMethods',
-    summary: 'List the sign-in methods that the server offers',
+    summary: 'Report whether the server offers phone sign-in besides email',
     response: signInMethodsSchema,
-    handle: ({ context }) => ({ email: true, phone: context.smsSender !== null }),
+    handle: ({ context }) => ({ phone: context.smsSender !== null }),
   }),
 
   definePublicRoute({
@@ -40,10 +30,8 @@ export const authRoutes: Route[] = [
     summary: 'Send a sign-in link and code by email',
     body: emailCodeRequestSchema,
     errors: { 429: ['rate_limited'], 503: ['delivery_failed'] },
-    async handle({ context, request, body }) {
-      await context.rateLimiter.consume(EMAIL_LIMIT, getClientAddress(request));
-      await sendEmailCode(context, body.email);
-    },
+    handle: ({ context, request, body }) =>
+      sendEmailCode(context, body.email, getClientAddress(request)),
   }),
 
   definePublicRoute({
@@ -53,10 +41,8 @@ export const authRoutes: Route[] = [
     summary: 'Send a sign-in code by SMS',
     body: phoneCodeRequestSchema,
     errors: { 404: ['phone_sign_in_disabled'], 429: ['rate_limited'], 503: ['delivery_failed'] },
-    async handle({ context, request, body }) {
-      await context.rateLimiter.consume(SMS_LIMIT, getClientAddress(request));
-      await sendPhoneCode(context, body.phoneNumber);
-    },
+    handle: ({ context, request, body }) =>
+      sendPhoneCode(context, body.phoneNumber, getClientAddress(request)),
   }),
 
   definePublicRoute({
@@ -82,10 +68,7 @@ export const authRoutes: Route[] = [
       410: ['code_expired', 'too_many_attempts'],
       429: ['rate_limited'],
     },
-    async handle({ context, request, body }) {
-      await context.rateLimiter.consume(VERIFICATION_LIMIT, getClientAddress(request));
-      return verifySignIn(context, body);
-    },
+    handle: ({ context, request, body }) => verifySignIn(context, body, getClientAddress(request)),
   }),
 
   defineRoute({

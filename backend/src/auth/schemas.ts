@@ -28,9 +28,7 @@ const codeSchema = createCodeSchema(/^\d{6}$/, 'must have 6 digits').meta({ exam
 
 export const linkTokenSchema = z.string().regex(/^[\w-]{43}$/, 'must be a sign-in link token');
 
-export const signInMethodsSchema = z
-  .object({ email: z.boolean(), phone: z.boolean() })
-  .meta({ id: 'SignInMethods' });
+export const signInMethodsSchema = z.object({ phone: z.boolean() }).meta({ id: 'SignInMethods' });
 
 export const emailCodeRequestSchema = z
   .object({ email: emailSchema })

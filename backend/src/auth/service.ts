@@ -1,18 +1,23 @@
 import { timingSafeEqual } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
-import { secondsInDay, secondsInMinute } from 'date-fns/constants';
-import type { PoolClient } from 'pg';
 import type { AppContext } from '../AppContext.js';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/ApiError.js';
-import type { RateLimit } from '../http/rateLimiter.js';
 import {
   deleteSignInCode,
   lockSignInCode,
   recordFailedAttempt,
   saveSignInCode,
-  type StoredSignInCode,
+  type SignInCodeKey,
 } from './queries.js';
+import {
+  EMAIL_LIMIT,
+  formatClientSubject,
+  GUESS_LIMIT,
+  listSendLimits,
+  SMS_LIMIT,
+  VERIFICATION_LIMIT,
+} from './rateLimits.js';
 import type { SignInResult, Verification } from './schemas.js';
 import { generateSignInCode, generateToken, hashToken, hashWithKey } from './secrets.js';
 import { startSession } from './sessions.js';
@@ -20,10 +25,12 @@ import { CODE_LIFETIME_MINUTES, renderSignInEmail, renderSignInSms } from './tem
 
 const MAX_FAILED_ATTEMPT_COUNT = 5;
 
-const ADDRESS_LIMITS: RateLimit[] = [
-  { name: 'codesPerAddress', maxCount: 5, windowSeconds: 15 * secondsInMinute },
-  { name: 'dailyCodesPerAddress', maxCount: 20, windowSeconds: secondsInDay },
-];
+interface CodeRequest {
+  /** An email address or an E.164 phone number. */
+  address: string;
+  clientAddress: string;
+  linkToken: string | null;
+}
 
 function hashCode({ settings }: AppContext, address: string, code: string): Buffer {
   return hashWithKey(settings.hashKey, `signInCode:${address}:${code}`);
@@ -32,20 +39,20 @@ function hashCode({ settings }: AppContext, address: string, code: string): Buff
 /** Stores the code only once it is sent, so that a failed send leaves the previous code valid. */
 async function issueCode(
   context: AppContext,
-  address: string,
-  linkToken: string | null,
+  { address, clientAddress, linkToken }: CodeRequest,
   sendCode: (code: string) => Promise<void>,
 ): Promise<void> {
   const { pool, clock, logger, rateLimiter } = context;
-  for (const limit of ADDRESS_LIMITS) {
-    await rateLimiter.consume(limit, address);
+  const limits = listSendLimits(address, clientAddress);
+  for (const [limit, subject] of limits) {
+    await rateLimiter.consume(limit, subject);
   }
   const code = generateSignInCode();
   try {
     await sendCode(code);
   } catch (error) {
     logger.error({ err: error }, 'Sending a sign-in code failed');
-    await Promise.all(ADDRESS_LIMITS.map((limit) => rateLimiter.refund(limit, address)));
+    await Promise.all(limits.map(([limit, subject]) => rateLimiter.refund(limit, subject)));
     throw new ApiError(503, 'delivery_failed', 'The sign-in code could not be sent');
   }
   await saveSignInCode(pool, {
@@ -56,45 +63,58 @@ async function issueCode(
   });
 }
 
-export async function sendEmailCode(context: AppContext, email: string): Promise<void> {
+export async function sendEmailCode(
+  context: AppContext,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
+  await context.rateLimiter.consume(EMAIL_LIMIT, clientAddress);
   const linkToken = generateToken();
   const linkUrl = `${context.settings.publicUrl}/auth/link?token=${linkToken}`;
-  await issueCode(context, email, linkToken, (code) =>
+  await issueCode(context, { address: email, clientAddress, linkToken }, (code) =>
     context.emailSender.send(renderSignInEmail(email, code, linkUrl)),
   );
 }
 
-export async function sendPhoneCode(context: AppContext, phoneNumber: string): Promise<void> {
+export async function sendPhoneCode(
+  context: AppContext,
+  phoneNumber: string,
+  clientAddress: string,
+): Promise<void> {
   const { smsSender } = context;
   if (!smsSender) {
     throw new ApiError(404, 'phone_sign_in_disabled', 'The server has no SMS sender');
   }
-  await issueCode(context, phoneNumber, null, (code) =>
+  await context.rateLimiter.consume(SMS_LIMIT, clientAddress);
+  await issueCode(context, { address: phoneNumber, clientAddress, linkToken: null }, (code) =>
     smsSender.send(renderSignInSms(phoneNumber, code)),
   );
 }
 
-function lockMatchingCode(
-  client: PoolClient,
-  verification: Verification,
-): Promise<StoredSignInCode | null> {
+function getCodeKey(verification: Verification): SignInCodeKey {
   switch (verification.method) {
     case 'email':
-      return lockSignInCode(client, { address: verification.email });
+      return { address: verification.email };
     case 'phone':
-      return lockSignInCode(client, { address: verification.phoneNumber });
+      return { address: verification.phoneNumber };
     case 'link':
-      return lockSignInCode(client, { linkTokenHash: hashToken(verification.token) });
+      return { linkTokenHash: hashToken(verification.token) };
   }
 }
 
 export async function verifySignIn(
   context: AppContext,
   verification: Verification,
+  clientAddress: string,
 ): Promise<SignInResult> {
+  const key = getCodeKey(verification);
+  await context.rateLimiter.consume(VERIFICATION_LIMIT, clientAddress);
+  if (key.address) {
+    await context.rateLimiter.consume(GUESS_LIMIT, formatClientSubject(key.address, clientAddress));
+  }
   const field = verification.method === 'link' ? 'token' : 'code';
   const result = await runTransaction(context.pool, async (client) => {
-    const stored = await lockMatchingCode(client, verification);
+    const stored = await lockSignInCode(client, key);
     if (!stored || stored.expiresAt <= context.clock.getDate()) {
       throw new ApiError(410, 'code_expired', `${field} has expired or has been used`, { field });
     }

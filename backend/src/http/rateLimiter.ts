@@ -12,7 +12,7 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one request by `subject`, and throws a 429 once `limit.maxCount` is exceeded. */
   consume(limit: RateLimit, subject: string): Promise<void>;
-  /** Takes back one request that failed through no fault of `subject`. */
+  /** Decrements the count of `subject` by one. */
   refund(limit: RateLimit, subject: string): Promise<void>;
 }
 
