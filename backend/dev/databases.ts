@@ -6,10 +6,21 @@ import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from '../src/database/migratio
 import type { Database } from '../src/database/query.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const TEMPORARY_NAME_PREFIX = 'alongside_tmp_';
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
-export interface ManagedDatabase {
+const SELECT_ORPHANED_DATABASES = `
+  SELECT datname AS name FROM pg_database
+  WHERE starts_with(datname, $1) AND pg_get_userbyid(datdba) = current_user AND NOT EXISTS (
+    SELECT FROM pg_stat_activity activity
+    WHERE usename IS NOT NULL AND pg_database.datname IN (application_name, activity.datname))`;
+
+interface ManagedDatabase {
   name: string;
   url: string;
+}
+
+interface TemporaryDatabase extends ManagedDatabase {
   drop(): Promise<void>;
 }
 
@@ -23,47 +34,87 @@ function getServerUrl(): URL {
   return new URL(serverUrl);
 }
 
-async function queryServer(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+async function connectToServer(applicationName: string): Promise<pg.Client> {
+  const url = getServerUrl();
+  url.searchParams.set('application_name', applicationName);
   const client = new pg.Client({
-    connectionString: getServerUrl().href,
+    connectionString: url.href,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   await client.connect().catch(throwConnectionError);
-  try {
-    return await client.query(text, values);
-  } finally {
-    await client.end();
-  }
+  return client;
 }
 
 function describeDatabase(name: string): ManagedDatabase {
   const url = getServerUrl();
   url.pathname = name;
-  return {
-    name,
-    url: url.href,
-    async drop() {
-      await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
-    },
-  };
+  return { name, url: url.href };
 }
 
-async function createDatabase(name: string, templateName = 'template0'): Promise<ManagedDatabase> {
-  await queryServer(
-    `CREATE DATABASE ${pg.escapeIdentifier(name)}
-     TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+async function createDatabase(
+  client: pg.Client,
+  name: string,
+  templateName = 'template0',
+): Promise<void> {
+  try {
+    await client.query(
+      `CREATE DATABASE ${pg.escapeIdentifier(name)}
+       TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+    );
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_CODE) {
+      throw new ConfigError('The role in DATABASE_URL must have the CREATEDB privilege');
+    }
+    throw error;
+  }
+}
+
+async function dropDatabase(client: pg.Client, name: string): Promise<void> {
+  // For a non-superuser, `WITH (FORCE)` fails while an autovacuum worker is connected.
+  await client.query(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
   );
-  return describeDatabase(name);
+  await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }
 
 export async function findOrCreateDatabase(name: string): Promise<ManagedDatabase> {
-  const { rowCount } = await queryServer('SELECT FROM pg_database WHERE datname = $1', [name]);
-  return rowCount === 0 ? createDatabase(name) : describeDatabase(name);
+  const client = await connectToServer(name);
+  try {
+    const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
+    if (rowCount === 0) {
+      await createDatabase(client, name);
+    }
+  } finally {
+    await client.end();
+  }
+  return describeDatabase(name);
 }
 
-/** Creates a database with a random name: empty, or a copy of `templateName`. */
-export function createTemporaryDatabase(templateName?: string): Promise<ManagedDatabase> {
-  return createDatabase(`alongside_temporary_${randomBytes(6).toString('hex')}`, templateName);
+/**
+ * Creates a database with a random name: empty, or a copy of `templateName`. Until `drop`, a
+ * connection with that `application_name` marks it as in use. A temporary database without one
+ * was left by an interrupted process, and is dropped here.
+ */
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
+  const name = TEMPORARY_NAME_PREFIX + randomBytes(6).toString('hex');
+  const client = await connectToServer(name);
+  try {
+    const orphans = await client.query<{ name: string }>(SELECT_ORPHANED_DATABASES, [
+      TEMPORARY_NAME_PREFIX,
+    ]);
+    for (const orphan of orphans.rows) {
+      await dropDatabase(client, orphan.name);
+    }
+    await createDatabase(client, name, templateName);
+  } catch (error) {
+    await client.end();
+    throw error;
+  }
+  return {
+    ...describeDatabase(name),
+    drop: () => dropDatabase(client, name).finally(() => client.end()),
+  };
 }
 
 export async function migrateDatabase(databaseUrl: string): Promise<void> {

@@ -25,9 +25,11 @@ const { values: options } = parseArgs({
 });
 
 const shutdownSignal = waitForShutdownSignal();
-const database = await (
-  options.throwaway ? createTemporaryDatabase() : findOrCreateDatabase('alongside_dev')
-).catch(exitOnConfigError);
+const temporaryDatabase = options.throwaway
+  ? await createTemporaryDatabase().catch(exitOnConfigError)
+  : null;
+const database =
+  temporaryDatabase ?? (await findOrCreateDatabase('alongside_dev').catch(exitOnConfigError));
 await migrateDatabase(database.url);
 
 const logger = createLogger('warn', process.stderr);
@@ -83,6 +85,4 @@ try {
 
 await app.close();
 await Promise.all([pool.end(), inbox.close()]);
-if (options.throwaway) {
-  await database.drop();
-}
+await temporaryDatabase?.drop();
