@@ -2,9 +2,8 @@ import { createUnauthorizedError } from '../auth/authentication.js';
 import { defineQuery, getOnlyRow, type Database } from '../database/query.js';
 import type { Account, AccountUpdate, NotificationPreferences } from './schemas.js';
 
-interface AccountRow extends Omit<Account, 'notificationPreferences' | 'createdAt'> {
+interface AccountRow extends Omit<Account, 'notificationPreferences'> {
   notificationPreferences: Partial<NotificationPreferences>;
-  createdAt: Date;
 }
 
 const DEFAULT_NOTIFICATION_PREFERENCES: NotificationPreferences = {
@@ -17,7 +16,7 @@ const DEFAULT_NOTIFICATION_PREFERENCES: NotificationPreferences = {
 
 const ACCOUNT_COLUMNS = `id, email, phone_number AS "phoneNumber", display_name AS "displayName",
   step_source AS "stepSource", daily_goal AS "dailyGoal", weekly_goal AS "weeklyGoal",
-  notification_preferences AS "notificationPreferences", created_at AS "createdAt"`;
+  notification_preferences AS "notificationPreferences"`;
 
 // The no-op updates lock and return an existing row.
 const upsertUserByEmail = defineQuery<AccountRow>(
@@ -66,7 +65,6 @@ function convertToAccount(row: AccountRow | undefined): Account {
       ...DEFAULT_NOTIFICATION_PREFERENCES,
       ...row.notificationPreferences,
     },
-    createdAt: row.createdAt.toISOString(),
   };
 }
 

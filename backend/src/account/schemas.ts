@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createIntegerSchema, idSchema, instantSchema } from '../http/schemas.js';
+import { createIntegerSchema, idSchema } from '../http/schemas.js';
 
 const MAX_NAME_GRAPHEME_COUNT = 30;
 const MAX_NAME_LENGTH = 400;
@@ -47,7 +47,6 @@ export const accountSchema = z
     dailyGoal: dailyGoalSchema.nullable(),
     weeklyGoal: weeklyGoalSchema.nullable(),
     notificationPreferences: notificationPreferencesSchema,
-    createdAt: instantSchema,
   })
   .meta({ id: 'Account', description: 'The name, step source and goals are null until set.' });
 

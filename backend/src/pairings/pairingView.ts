@@ -38,6 +38,5 @@ export function createPairingView(
     partnerName: partner?.displayName ?? null,
     isConfirmedBySelf: hasConfirmed(self),
     isConfirmedByPartner: hasConfirmed(partner),
-    activatedAt: pairing.activatedAt?.toISOString() ?? null,
   };
 }

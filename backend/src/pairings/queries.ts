@@ -13,7 +13,6 @@ export interface Pairing {
   inviter: PairingUser;
   invitee: PairingUser | null;
   expiresAt: Date;
-  activatedAt: Date | null;
 }
 
 interface NewInvite {
@@ -37,7 +36,7 @@ function buildUserSubquery(role: 'inviter' | 'invitee'): string {
            FROM users WHERE users.id = ${role}_id) AS ${role}`;
 }
 
-const PAIRING_COLUMNS = `id, status, expires_at AS "expiresAt", activated_at AS "activatedAt",
+const PAIRING_COLUMNS = `id, status, expires_at AS "expiresAt",
   ${buildUserSubquery('inviter')}, ${buildUserSubquery('invitee')}`;
 
 const selectPairingById = defineQuery<Pairing>(

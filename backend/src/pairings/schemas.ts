@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createCodeSchema, idSchema, instantSchema, utcOffsetSchema } from '../http/schemas.js';
+import { createCodeSchema, idSchema, utcOffsetSchema } from '../http/schemas.js';
 import { INVITE_CODE_LENGTH } from './inviteCodes.js';
 
 export const pairingParamsSchema = z.object({ id: idSchema });
@@ -26,7 +26,6 @@ export const pairingSchema = z
     partnerName: z.string().nullable().meta({ description: 'Null until somebody has joined.' }),
     isConfirmedBySelf: z.boolean(),
     isConfirmedByPartner: z.boolean(),
-    activatedAt: instantSchema.nullable(),
   })
   .meta({ id: 'Pairing' });
 

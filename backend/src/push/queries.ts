@@ -45,10 +45,6 @@ export async function findPushRecipient(
   return recipient ?? null;
 }
 
-export async function deleteSessionPushToken(database: Database, sessionId: string): Promise<void> {
-  await deletePushTokenBySession(database, [sessionId]);
-}
-
 export async function deletePushToken(database: Database, token: string): Promise<void> {
   await deletePushTokenByValue(database, [token]);
 }
@@ -58,6 +54,6 @@ export async function replacePushToken(
   sessionId: string,
   { platform, token }: PushToken,
 ): Promise<void> {
-  await deleteSessionPushToken(database, sessionId);
+  await deletePushTokenBySession(database, [sessionId]);
   await upsertPushToken(database, [sessionId, platform, token]);
 }

@@ -1,7 +1,7 @@
 import { lockRequester } from '../account/queries.js';
 import { runTransaction } from '../database/transaction.js';
 import { defineRoute, type Route } from '../http/route.js';
-import { deleteSessionPushToken, replacePushToken } from './queries.js';
+import { replacePushToken } from './queries.js';
 import { pushTokenSchema } from './schemas.js';
 
 export const pushRoutes: Route[] = [
@@ -16,13 +16,5 @@ export const pushRoutes: Route[] = [
         await lockRequester(client, session.userId);
         await replacePushToken(client, session.sessionId, body);
       }),
-  }),
-
-  defineRoute({
-    method: 'delete',
-    path: '/push-token',
-    operationId: 'deletePushToken',
-    summary: 'Stop push notifications to this session',
-    handle: ({ context, session }) => deleteSessionPushToken(context.pool, session.sessionId),
   }),
 ];

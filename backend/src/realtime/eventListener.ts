@@ -50,21 +50,21 @@ export function createEventListener(options: EventListenerOptions): EventListene
   function scheduleReconnect(): void {
     if (!isStopped) {
       reconnectTimer = setTimeout(
-        () => void connect().catch(scheduleReconnect),
+        () => void openConnection().catch(scheduleReconnect),
         RECONNECT_DELAY_MS,
       );
     }
   }
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const client = new pg.Client({ ...connectionConfig, query_timeout: PROBE_INTERVAL_MS });
-    const subscribe = (): Promise<unknown> => client.query(`LISTEN ${EVENT_CHANNEL}`);
+    const subscribeToChannel = (): Promise<unknown> => client.query(`LISTEN ${EVENT_CHANNEL}`);
     const handleError = (error: unknown): void => handleConnectionError(client, error);
     client.on('error', handleError);
     client.on('notification', handleNotification);
     try {
       await client.connect();
-      await subscribe();
+      await subscribeToChannel();
     } catch (error) {
       await client.end();
       throw error;
@@ -75,11 +75,11 @@ export function createEventListener(options: EventListenerOptions): EventListene
     }
     activeClient = client;
     // A half-open connection raises no error until it is written to. LISTEN is idempotent.
-    probeTimer = setInterval(() => void subscribe().catch(handleError), PROBE_INTERVAL_MS);
+    probeTimer = setInterval(() => void subscribeToChannel().catch(handleError), PROBE_INTERVAL_MS);
   }
 
   return {
-    start: connect,
+    start: openConnection,
     async stop() {
       isStopped = true;
       clearTimeout(reconnectTimer);

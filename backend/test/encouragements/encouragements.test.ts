@@ -18,7 +18,7 @@ async function createCoupleWithEncouragements(count, overrides = {}) {
   return { ...couple, ids };
 }
 
-function markRead(user, throughId) {
+function markEncouragementsRead(user, throughId) {
   return user.client.post('/encouragements/read').send({ throughId }).expect(204);
 }
 
@@ -128,7 +128,7 @@ describe('reading', () => {
     const { walker, partner, ids } = await createCoupleWithEncouragements(3);
     const socket = await connectSocket(server, walker.token);
 
-    await markRead(partner, ids[1]);
+    await markEncouragementsRead(partner, ids[1]);
 
     await socket.waitForMessage({ type: 'changed', resource: 'encouragements' });
     const { encouragements } = await getEncouragementPage(walker);
@@ -138,7 +138,7 @@ describe('reading', () => {
   it('does not let the sender mark their own encouragement as seen', async () => {
     const { walker, partner, ids } = await createCoupleWithEncouragements(1);
 
-    await markRead(walker, ids[0]);
+    await markEncouragementsRead(walker, ids[0]);
 
     expect((await getEncouragementPage(partner)).unreadCount).toBe(1);
   });

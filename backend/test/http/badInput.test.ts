@@ -81,14 +81,14 @@ describe.each(operationTable)('%s', (_name, operation) => {
     vi.spyOn(server.context.rateLimiter, 'consume').mockResolvedValue();
   });
 
-  async function sendAndValidate(input) {
+  async function fetchValidatedResponse(input) {
     const response = await sendInput(client, operation, input);
     expectDocumentedResponse(operation, response, input);
     return response;
   }
 
   it('passes validation with the input that the other tests modify', async () => {
-    const { body } = await sendAndValidate(validInput);
+    const { body } = await fetchValidatedResponse(validInput);
 
     expect(body.code, body.message).not.toBe('invalid_request');
   });
@@ -106,19 +106,19 @@ describe.each(operationTable)('%s', (_name, operation) => {
       ...createBadInputs(validInput, listInputPaths(validInput), BAD_VALUES),
       ...randomInputs,
     ]) {
-      await sendAndValidate(input);
+      await fetchValidatedResponse(input);
     }
   });
 
   it('refuses an oversized body', async () => {
     const rawBody = JSON.stringify({ padding: 'a'.repeat(MAX_BODY_BYTES) });
 
-    await expectError(sendAndValidate({ ...validInput, rawBody }), 413, 'body_too_large');
+    await expectError(fetchValidatedResponse({ ...validInput, rawBody }), 413, 'body_too_large');
   });
 
   it('refuses malformed JSON', async () => {
     await expectError(
-      sendAndValidate({ ...validInput, rawBody: '{"a":\0' }),
+      fetchValidatedResponse({ ...validInput, rawBody: '{"a":\0' }),
       400,
       'malformed_request',
     );
@@ -131,7 +131,11 @@ describe.each(operationTable)('%s', (_name, operation) => {
       for (const path of listBodyPaths(validInput)) {
         const { body } = replaceValue(validInput, path, 'placeholder');
         const rawBody = JSON.stringify(body).replace('"placeholder"', nestedArrays);
-        await expectError(sendAndValidate({ ...validInput, rawBody }), 400, 'invalid_request');
+        await expectError(
+          fetchValidatedResponse({ ...validInput, rawBody }),
+          400,
+          'invalid_request',
+        );
       }
     });
 
@@ -144,7 +148,12 @@ describe.each(operationTable)('%s', (_name, operation) => {
       ).filter(({ body }) => !operation.bodyValidator.safeParse(body).success);
 
       for (const input of invalidInputs) {
-        await expectError(sendAndValidate(input), 400, 'invalid_request', expect.any(String));
+        await expectError(
+          fetchValidatedResponse(input),
+          400,
+          'invalid_request',
+          expect.any(String),
+        );
       }
 
       expect(await dumpTables(server.pool)).toEqual(tablesBefore);

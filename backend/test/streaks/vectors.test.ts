@@ -4,19 +4,19 @@ import { addDaysToDate } from '../../src/dates.js';
 import { MIN_DATE } from '../../src/http/schemas.js';
 import { countStreak } from '../../src/streaks/counting.js';
 
-function countFromDate(startDate, daysByUser, now) {
+function countStreakFromDate(startDate, daysByUser, now) {
   const start = { lastDate: addDaysToDate(startDate, -1), current: 0, best: 0 };
   return countStreak(start, daysByUser, new Date(now)).at(-1);
 }
 
 describe('personal streak', () => {
   it.each(vectors.personal)('$name', ({ now, days, expected }) => {
-    expect(countFromDate(MIN_DATE, [days], now)).toMatchObject(expected);
+    expect(countStreakFromDate(MIN_DATE, [days], now)).toMatchObject(expected);
   });
 });
 
 describe('couple streak', () => {
   it.each(vectors.couple)('$name', ({ now, pairingDate, daysA, daysB, expected }) => {
-    expect(countFromDate(pairingDate, [daysA, daysB], now)).toMatchObject(expected);
+    expect(countStreakFromDate(pairingDate, [daysA, daysB], now)).toMatchObject(expected);
   });
 });
