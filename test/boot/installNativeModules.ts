@@ -3,6 +3,8 @@ import { NativeModules, Platform } from 'react-native';
 const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
 const BACKGROUND_TASKS_AVAILABLE = 2;
 
+export const getCalendars = jest.fn(() => [{ timeZone: 'Europe/London', firstWeekday: 2 }]);
+
 /** Returns app.config.ts as a build with the required settings embeds it. */
 function loadAppConfig() {
   jest.replaceProperty(process, 'env', {
@@ -21,6 +23,7 @@ function createExpoModules(): Record<string, object> {
       getStatusAsync: async () => BACKGROUND_TASKS_AVAILABLE,
       registerTaskAsync: jest.fn(),
     },
+    ExpoLocalization: { getCalendars, getLocales: () => [{ measurementSystem: 'uk' }] },
     ExpoLocation: {
       getForegroundPermissionsAsync: async () => UNDETERMINED,
       hasStartedLocationUpdatesAsync: async () => false,

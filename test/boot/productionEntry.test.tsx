@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, Linking, Platform, View } from 'react-native';
+import { AppRegistry, AppState, Linking, Platform, View } from 'react-native';
 import { widgetResources } from '../../src/widgets/widgetResources';
-import { installNativeModules } from './installNativeModules';
+import { getCalendars, installNativeModules } from './installNativeModules';
 
 const mockCaptureException = jest.fn();
 jest.mock('@sentry/react-native', () => ({
@@ -31,6 +31,11 @@ function renderApp(initialUrl: string | null = null) {
   render(<Root />);
 }
 
+function emitAppState(status: string) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return Promise.all(calls.map(([, listener]) => listener(status)));
+}
+
 describe(`the production entry on ${Platform.OS}`, () => {
   it.each(['background-sync', 'alongside-location'])(
     'defines the task %s before rendering',
@@ -43,6 +48,15 @@ describe(`the production entry on ${Platform.OS}`, () => {
     const taskNames = registerHeadlessTask.mock.calls.map(([taskName]) => taskName);
 
     expect(taskNames.includes('RNWidgetBackgroundTask')).toBe(Platform.OS === 'android');
+  });
+
+  it('reloads on a return to the foreground in another time zone', async () => {
+    globalThis.expo.reloadAppAsync = jest.fn();
+    getCalendars.mockReturnValueOnce([{ timeZone: 'Asia/Tokyo' }]);
+
+    await emitAppState('active');
+
+    expect(globalThis.expo.reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
   it('reaches Welcome without an error on a fresh installation', async () => {
