@@ -107,13 +107,14 @@ export function selectStepPermission(state: RootState): StepPermission | null {
   return state.steps.permission;
 }
 
-/** HealthKit reports a refusal as granted, so a week without a successful read also counts. */
+/** HealthKit reports a refusal as granted, so a health store that is empty for a week also counts. */
 export function selectAreStepsUnavailable(state: RootState): boolean {
   const { permission, lastReadAt, recentDays, accountSwitch } = state.steps;
-  if (selectProfile(state).stepSource === 'none') return true;
+  const { stepSource } = selectProfile(state);
+  if (stepSource === 'none') return true;
   if (permission === null) return false;
   if (permission !== 'granted') return true;
-  if (selectToday(state).steps !== null) return false;
+  if (stepSource === 'pedometer' || selectToday(state).steps !== null) return false;
   const lastSuccessAt = lastReadAt ?? accountSwitch?.time ?? 0;
   return lastSuccessAt < (recentDays.at(-REREAD_DAY_COUNT)?.startsAt ?? 0);
 }

@@ -139,6 +139,14 @@ describe('reading', () => {
     expect(selectAreStepsUnavailable(app.getState())).toBe(true);
   });
 
+  it('reports steps as available with a permitted pedometer that has no count yet', async () => {
+    const app = await createOnboardedApp();
+
+    await app.dispatch(chooseStepSource('pedometer'));
+
+    expect(selectAreStepsUnavailable(app.getState())).toBe(false);
+  });
+
   it('reports steps as available once a count is found', async () => {
     const app = await createOnboardedApp();
 
