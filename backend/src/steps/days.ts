@@ -63,7 +63,9 @@ export function mergeDay(stored: DayRecord | undefined, upload: DayRecord): DayR
   if (!isNewer && (isSameInstallation || !isCountReplaced)) {
     return null;
   }
-  const { startsAt, endsAt } = isSameInstallation ? upload : stored;
+  // A day without a count has no installation, so its revision alone decides its boundaries.
+  const { startsAt, endsAt } =
+    isSameInstallation || (isNewer && stored.steps === null) ? upload : stored;
   const { goal } = isNewer ? upload : stored;
   const { steps, installationId, source } = isCountReplaced ? upload : stored;
   return { ...upload, startsAt, endsAt, goal, steps, installationId, source };

@@ -85,6 +85,13 @@ describe('merging', () => {
     expect(days).toMatchObject([{ startsAt: storedDay.startsAt, endsAt: storedDay.endsAt }]);
   });
 
+  it('replaces the boundaries of a day that has no count', async () => {
+    const emptyDay = createDay(START_DATE, null, { installationId: null, source: null });
+    const correctedDay = createDay(START_DATE, 100, { endsAt: '2026-03-11T07:00:00.000Z' });
+
+    expect(await uploadDaysInOrder(emptyDay, correctedDay)).toEqual([correctedDay]);
+  });
+
   it('stores 0 and unknown as different values', async () => {
     const days = await uploadDaysInOrder(...createDays('2026-03-09', [0, null]));
 
