@@ -1,4 +1,5 @@
-import { addMonths, differenceInMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { z } from 'zod';
 import {
   VerificationError,

@@ -1,4 +1,4 @@
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { AppContext } from '../AppContext.js';
 import { changeEntitlements } from './changeEntitlements.js';
 import { PREVIEW_DURATION_MS } from './entitlement.js';

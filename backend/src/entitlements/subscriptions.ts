@@ -1,4 +1,5 @@
-import { addMinutes, max } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
 import type { AppContext } from '../AppContext.js';
 import { ApiError } from '../http/ApiError.js';
 import { callStore } from './callStore.js';
