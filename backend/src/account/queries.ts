@@ -83,6 +83,11 @@ export async function getAccount(database: Database, userId: string): Promise<Ac
   return convertToAccount(row);
 }
 
+export async function isAccountDeleted(database: Database, userId: string): Promise<boolean> {
+  const rows = await selectUser(database, [userId]);
+  return rows.length === 0;
+}
+
 export async function updateAccount(
   database: Database,
   userId: string,

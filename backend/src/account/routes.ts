@@ -1,6 +1,11 @@
-import { defineRoute, type Route } from '../http/route.js';
-import { getAccount } from './queries.js';
-import { accountSchema, accountUpdateSchema } from './schemas.js';
+import { definePublicRoute, defineRoute, type Route } from '../http/route.js';
+import { getAccount, isAccountDeleted } from './queries.js';
+import {
+  accountParamsSchema,
+  accountSchema,
+  accountStatusSchema,
+  accountUpdateSchema,
+} from './schemas.js';
 import { applyAccountUpdate, deleteAccount } from './service.js';
 
 export const accountRoutes: Route[] = [
@@ -29,5 +34,18 @@ export const accountRoutes: Route[] = [
     operationId: 'deleteAccount',
     summary: 'End the pairing and delete every row about the user',
     handle: ({ context, session }) => deleteAccount(context, session.userId),
+  }),
+
+  // Public, because deletion ends the session. An account id is random and never sent to a partner.
+  definePublicRoute({
+    method: 'get',
+    path: '/accounts/:accountId/status',
+    operationId: 'getAccountStatus',
+    summary: 'Check whether a deletion whose response was lost took effect',
+    params: accountParamsSchema,
+    response: accountStatusSchema,
+    handle: async ({ context, params }) => ({
+      isDeleted: await isAccountDeleted(context.pool, params.accountId),
+    }),
   }),
 ];

@@ -61,6 +61,12 @@ export const accountUpdateSchema = z
   .partial()
   .meta({ id: 'AccountUpdate' });
 
+export const accountParamsSchema = z.object({ accountId: idSchema });
+
+export const accountStatusSchema = z
+  .object({ isDeleted: z.boolean().meta({ description: 'True if no account has the id.' }) })
+  .meta({ id: 'AccountStatus' });
+
 export type Account = z.infer<typeof accountSchema>;
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
 export type NotificationPreferences = z.infer<typeof notificationPreferencesSchema>;

@@ -105,6 +105,22 @@ it('responds to a retry with 401', async () => {
   await expectError(user.client.delete('/account'), 401, 'unauthorized');
 });
 
+it('reports a deleted account as deleted', async () => {
+  const user = await createUser(server);
+
+  await deleteAccount(user);
+
+  await server.anonymous.get(`/accounts/${user.id}/status`).expect(200, { isDeleted: true });
+});
+
+it('reports an account without a session as not deleted', async () => {
+  const user = await createUser(server);
+
+  await user.client.delete('/auth/session').expect(204);
+
+  await server.anonymous.get(`/accounts/${user.id}/status`).expect(200, { isDeleted: false });
+});
+
 it('gives the address a new account at the next sign-in', async () => {
   const user = await createUser(server);
   await deleteAccount(user);

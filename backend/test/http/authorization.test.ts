@@ -28,7 +28,7 @@ async function createUserOfOtherCouple() {
   return user;
 }
 
-it('has no public route other than health, sign-in and store notifications', () => {
+it('has no public route other than health, sign-in, account status and store notifications', () => {
   const publicNames = operationTable.filter(([, { isPublic }]) => isPublic).map(([name]) => name);
 
   expect(publicNames).toEqual([
@@ -38,9 +38,18 @@ it('has no public route other than health, sign-in and store notifications', () 
     'POST /auth/phone',
     'GET /auth/link',
     'POST /auth/verify',
+    'GET /accounts/{accountId}/status',
     'POST /store-notifications/app-store',
     'POST /store-notifications/play-store',
   ]);
+});
+
+it("returns neither the account id nor the email address of a user's partner", async () => {
+  const { walker, partner } = await createScenario(server);
+
+  const text = JSON.stringify(await readUserData(partner));
+
+  expect([walker.id, walker.email].filter((value) => text.includes(value))).toEqual([]);
 });
 
 describe.each(operationTable.filter(([, { isPublic }]) => !isPublic))('%s', (_name, operation) => {
