@@ -4,11 +4,12 @@ import {
   ACCOUNT,
   completeOnboarding,
   delayResponse,
+  openApp,
   pairWithPartner,
   recordSteps,
   signIn,
 } from '../../../test/sessions';
-import { sessionEnded, socketConnected } from '../events';
+import { sessionEnded } from '../events';
 import { endPairing, fetchPairing } from '../pairing/thunks';
 import { selectIsOnboarded } from '../profile/selectors';
 import { storeRoute } from '../routes/thunks';
@@ -34,6 +35,10 @@ async function readLocalData({ getState, services }: TestStore) {
     isOnboarded: selectIsOnboarded(getState()),
     hasRoute: keys.some((key) => key.includes(ROUTE.summary.id)),
   };
+}
+
+function setAccountStatus(app: TestStore, body: { isDeleted: boolean }) {
+  app.server.setResponse('GET /accounts/:accountId/status', { body });
 }
 
 async function loseDeletionResponse(app: TestStore) {
@@ -93,6 +98,7 @@ describe('deleteAccount', () => {
   it('erases the phone when the retry of a lost response gets a 401', async () => {
     const app = await createAppWithRoute();
     await loseDeletionResponse(app);
+    setAccountStatus(app, { isDeleted: true });
     app.server.setResponse('DELETE /account', UNAUTHORIZED);
 
     await app.dispatch(deleteAccount());
@@ -103,6 +109,7 @@ describe('deleteAccount', () => {
   it('erases the phone when the launch after a lost response gets a 401', async () => {
     const app = await createAppWithRoute();
     await loseDeletionResponse(app);
+    setAccountStatus(app, { isDeleted: true });
     app.server.setResponse('GET /pairings/current', UNAUTHORIZED);
     const restartedApp = await app.restartApp();
 
@@ -117,8 +124,11 @@ describe('deleteAccount', () => {
     void app.dispatch(deleteAccount());
     await advanceTime();
     app.dispatch(sessionEnded({ reason: 'unauthorized' }));
+    await advanceTime();
+    setAccountStatus(app, { isDeleted: true });
 
     const restartedApp = await app.restartApp();
+    await openApp(restartedApp);
 
     expect(await readLocalData(restartedApp)).toEqual(ERASED);
   });
@@ -134,10 +144,10 @@ describe('deleteAccount', () => {
     expect(await readLocalData(app)).toEqual(ERASED);
   });
 
-  it('erases nothing on a later 401 once the account is known to have survived', async () => {
+  it('erases nothing when the session ends after a lost request but the account exists', async () => {
     const app = await createAppWithRoute();
     await loseDeletionResponse(app);
-    app.dispatch(socketConnected());
+    setAccountStatus(app, { isDeleted: false });
 
     app.dispatch(sessionEnded({ reason: 'unauthorized' }));
 

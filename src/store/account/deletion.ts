@@ -1,20 +1,21 @@
-import { ApiError, NO_RESPONSE, UNEXPECTED_RESPONSE } from '../../api/ApiError';
-import { callWithStoredToken } from '../connection/callApi';
+import { ApiError, ignoreApiError, NO_RESPONSE } from '../../api/ApiError';
+import { callPublicApi, callWithStoredToken } from '../connection/callApi';
 import { localDataErased, toastRequested } from '../events';
 import { requireDeliveredDowngrades } from '../outbox/thunks';
 import { removeRoutesOfAllOwners } from '../routes/routeStorage';
 import { deleteAllRoutes } from '../routes/thunks';
 import {
+  selectAccountId,
   selectHasSessionExpired,
   selectIsSignedIn,
   selectIsSignOutPending,
 } from '../session/selectors';
 import type { AppThunk } from '../types';
-import { selectIsDeletionUnconfirmed } from './selectors';
-import { deletionFailed, deletionStarted } from './slice';
+import { deletionRequested } from './slice';
 
-export function completeAccountDeletion(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { crashReporter }) => {
+function completeAccountDeletion(accountId: string | null): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { crashReporter }) => {
+    if (selectAccountId(getState()) !== accountId) return;
     // The routes are removed first, because the erasure discards the id of their owner.
     await dispatch(deleteAllRoutes()).catch(crashReporter.reportError);
     dispatch(localDataErased());
@@ -22,41 +23,37 @@ export function completeAccountDeletion(): AppThunk<Promise<void>> {
   };
 }
 
-/** Resolves once the account is known to be deleted. Rejects with an `ApiError` otherwise. */
-function requestAccountDeletion(): AppThunk<Promise<void>> {
+/** Erases the phone if the server no longer has its account. Resolves to whether it did. */
+export function confirmAccountDeletion(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const wasUnconfirmed = selectIsDeletionUnconfirmed(getState());
-    dispatch(deletionStarted());
-    try {
-      // The socket can report the end of the session before this response arrives.
-      await dispatch(callWithStoredToken({ route: 'DELETE /account' }));
-    } catch (error) {
-      const isResponseLost =
-        error instanceof ApiError && [NO_RESPONSE, UNEXPECTED_RESPONSE].includes(error.code);
-      const isOutcomeUnknown = wasUnconfirmed || isResponseLost;
-      // A deleted account leaves no record, so the end of its session is the only confirmation.
-      if (isOutcomeUnknown && selectHasSessionExpired(getState())) return;
-      dispatch(deletionFailed({ isOutcomeUnknown }));
-      throw error;
-    }
+    const accountId = selectAccountId(getState());
+    // A concurrent confirmation has erased the phone already.
+    if (accountId === null) return true;
+    const status = await dispatch(
+      callPublicApi({ route: 'GET /accounts/{accountId}/status', params: { accountId } }),
+    ).catch(ignoreApiError);
+    if (!status?.isDeleted) return false;
+    await dispatch(completeAccountDeletion(accountId));
+    return true;
   };
 }
 
 /** Deletes the account and then its data on the phone. On rejection the phone's data is intact. */
 export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { network }) => {
-    if (!selectIsSignedIn(getState())) {
-      throw new ApiError({
-        code: 'signed_out',
-        status: 401,
-        message: 'deleteAccount requires a session',
-      });
-    }
     if (!(await network.isConnected())) {
       throw new ApiError({ code: NO_RESPONSE, message: 'deleteAccount requires a connection' });
     }
-    await dispatch(requestAccountDeletion());
-    await dispatch(completeAccountDeletion());
+    const accountId = selectAccountId(getState());
+    dispatch(deletionRequested());
+    try {
+      // The socket can report the end of the session before this response arrives.
+      await dispatch(callWithStoredToken({ route: 'DELETE /account' }));
+    } catch (error) {
+      if (await dispatch(confirmAccountDeletion())) return;
+      throw error;
+    }
+    await dispatch(completeAccountDeletion(accountId));
   };
 }
 

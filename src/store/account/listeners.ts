@@ -1,17 +1,18 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { localDataErased, sessionEnded, storeRestored } from '../events';
+import { appForegrounded, localDataErased, sessionEnded } from '../events';
 import { allRoutesDeleted, routeDeleted } from '../routes/slice';
-import { selectHasSessionExpired } from '../session/selectors';
+import { selectIsSignedIn } from '../session/selectors';
 import type { AppStartListening } from '../types';
-import { completeAccountDeletion } from './deletion';
+import { confirmAccountDeletion } from './deletion';
+import { selectIsDeletionUnconfirmed } from './selectors';
 
 export function addAccountListeners(startListening: AppStartListening): void {
+  // A 401 does not prove a deletion, because a sign-in on another phone also ends the session.
   startListening({
-    matcher: isAnyOf(sessionEnded, storeRestored),
+    matcher: isAnyOf(sessionEnded, appForegrounded),
     effect: async (_action, { dispatch, getState }) => {
-      const { isDeletionUnconfirmed, isDeletionInFlight } = getState().account;
-      if (selectHasSessionExpired(getState()) && isDeletionUnconfirmed && !isDeletionInFlight) {
-        await dispatch(completeAccountDeletion());
+      if (selectIsDeletionUnconfirmed(getState()) && !selectIsSignedIn(getState())) {
+        await dispatch(confirmAccountDeletion());
       }
     },
   });

@@ -1,39 +1,25 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { localDataErased, signedIn, socketConnected } from '../events';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { localDataErased, signedIn } from '../events';
 import type { SlicePersistence } from '../persistence';
 
 export interface AccountState {
-  isDeletionInFlight: boolean;
   /** A deletion request was sent, and the server may have applied it. */
   isDeletionUnconfirmed: boolean;
 }
 
-const initialState: AccountState = { isDeletionInFlight: false, isDeletionUnconfirmed: false };
+const initialState: AccountState = { isDeletionUnconfirmed: false };
 
 const slice = createSlice({
   name: 'account',
   initialState,
   reducers: {
-    deletionStarted: () => ({ isDeletionInFlight: true, isDeletionUnconfirmed: true }),
-    deletionFailed: (_state, { payload }: PayloadAction<{ isOutcomeUnknown: boolean }>) => ({
-      isDeletionInFlight: false,
-      isDeletionUnconfirmed: payload.isOutcomeUnknown,
-    }),
+    deletionRequested: () => ({ isDeletionUnconfirmed: true }),
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(socketConnected, (state) => {
-        // The server accepted the session, so the account still exists.
-        if (!state.isDeletionInFlight) state.isDeletionUnconfirmed = false;
-      })
-      .addMatcher(isAnyOf(signedIn, localDataErased), () => initialState);
+    builder.addMatcher(isAnyOf(signedIn, localDataErased), () => initialState);
   },
 });
 
-export const { deletionStarted, deletionFailed } = slice.actions;
+export const { deletionRequested } = slice.actions;
 export const accountReducer = slice.reducer;
-export const accountPersistence: SlicePersistence<AccountState> = {
-  version: 1,
-  migrations: {},
-  excludedFields: ['isDeletionInFlight'],
-};
+export const accountPersistence: SlicePersistence<AccountState> = { version: 1, migrations: {} };
