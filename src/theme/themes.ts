@@ -27,7 +27,8 @@ const darkTheme: Theme = {
   tones: darkTones,
   shadows: {
     card: '0 1px 2px rgba(0, 0, 0, 0.2)',
-    raised: '0 4px 16px rgba(0, 0, 0, 0.5)',
+    // A shadow alone is invisible on a dark map, so the first layer draws an outline.
+    raised: '0 0 0 1px rgba(255, 255, 255, 0.12), 0 4px 16px rgba(0, 0, 0, 0.5)',
   },
 };
 

@@ -13,7 +13,7 @@ interface LinkBannerProps {
   children: ReactNode;
 }
 
-/** One tinted line of text that opens another screen. */
+/** One tinted line of text that opens another screen or a system prompt. */
 export function LinkBanner({ icon, tone, onPress, children }: LinkBannerProps): ReactElement {
   const { colors, tones } = useTheme();
   const backgroundColor = tone ? tones[tone].tint : colors.surfaceAlt;
@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.row,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

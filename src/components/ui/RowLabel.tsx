@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme, type ToneName } from '../../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollEdge } from './ScrollEdge';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -59,21 +60,25 @@ export function Screen({
       )}
       <ScreenHeader {...headerProps} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="interactive"
-            refreshControl={refreshControl}
-            contentContainerStyle={[
-              styles.content,
-              !isAboveTabBar && { paddingBottom: contentBottomPadding },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
+              refreshControl={refreshControl}
+              contentContainerStyle={[
+                styles.content,
+                !isAboveTabBar && { paddingBottom: contentBottomPadding },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {!gradientTone && <ScrollEdge side="top" />}
+          {footer ? <ScrollEdge side="bottom" /> : null}
+        </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

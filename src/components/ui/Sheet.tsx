@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +20,12 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const navigation = useContext(NavigationContext);
+
+  // A Modal would stay above the screen that a notification or a link opens.
+  useEffect(() => {
+    if (isVisible) return navigation?.addListener('blur', onClose);
+  }, [isVisible, navigation, onClose]);
 
   return (
     <Modal
@@ -30,8 +37,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
         style={[
           styles.backdrop,
           { backgroundColor: colors.backdrop, paddingTop: insets.top + spacing.xl },
@@ -51,13 +57,12 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
           </Row>
           <ScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             {children}
           </ScrollView>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
@@ -65,7 +70,12 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  header: { paddingTop: spacing.lg, paddingLeft: spacing.xl, paddingRight: spacing.md },
+  header: {
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.md,
+  },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme, type ToneName } from '../../theme';
 import { Text } from './Text';
 import { useIsCompact } from './useIsCompact';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface Stat {
   label: string;
@@ -41,13 +42,18 @@ export function StatValue({ size = 'regular', tone, children }: StatValueProps):
 
 export function StatRow({ stats, size }: StatRowProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {stats.map(({ label, value, tone }, index) => (
         <View
           key={label}
           accessible
-          style={[styles.stat, index > 0 && styles.divided, { borderColor: colors.border }]}
+          style={
+            isStacked
+              ? styles.stackedStat
+              : [styles.stat, index > 0 && styles.divided, { borderColor: colors.border }]
+          }
         >
           {typeof value === 'string' ? (
             <StatValue size={size} tone={tone}>
@@ -68,5 +74,13 @@ export function StatRow({ stats, size }: StatRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   stat: { flex: 1, gap: 2, paddingHorizontal: spacing.xs },
+  stack: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+  stackedStat: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
   divided: { borderLeftWidth: StyleSheet.hairlineWidth },
 });

@@ -30,7 +30,8 @@ export function SwitchRow({
   isDisabled = false,
   ...labelProps
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const thumbColor = isDark && !value ? colors.text : colors.onPrimary;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 160 }) }],
   }));
@@ -52,14 +53,14 @@ export function SwitchRow({
           isDisabled && styles.disabled,
         ]}
       >
-        <Animated.View style={[styles.thumb, { backgroundColor: colors.surface }, thumbStyle]} />
+        <Animated.View style={[styles.thumb, { backgroundColor: thumbColor }, thumbStyle]} />
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 2 },
   track: { width: TRACK_WIDTH, padding: TRACK_PADDING, borderRadius: radius.pill },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.pill },
   disabled: { opacity: DISABLED_OPACITY },

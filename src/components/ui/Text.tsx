@@ -18,6 +18,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.25,
   title: 1.5,
   stat: 1.5,
+  heading: 1.7,
 };
 
 /** Inter's tabular feature also widens hyphens, so sentences keep proportional numerals. */

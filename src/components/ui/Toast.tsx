@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast, ToastProvider as BaseToastProvider } from 'react-native-toast-notifications';
@@ -22,8 +22,9 @@ interface ToastMessageProps {
 
 function ToastMessage({ icon, children }: ToastMessageProps): ReactElement {
   const { colors, shadows } = useTheme();
+  const width = useWindowDimensions().width - 2 * spacing.md;
   return (
-    <Row style={[styles.toast, { backgroundColor: colors.text, boxShadow: shadows.raised }]}>
+    <Row style={[styles.toast, { width, backgroundColor: colors.text, boxShadow: shadows.raised }]}>
       <Icon name={icon} color={colors.background} />
       <Text variant="callout" weight="medium" style={[styles.text, { color: colors.background }]}>
         {children}
@@ -38,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <BaseToastProvider
       placement="top"
-      offsetTop={insets.top + spacing.sm}
+      offsetTop={insets.top + spacing.xs}
       duration={4000}
       animationDuration={isMotionReduced ? 0 : 200}
       swipeEnabled={false}
@@ -61,7 +62,7 @@ export function showToast(message: string, kind: keyof typeof TOAST_ICONS = 'inf
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: '92%',
+    minHeight: 52,
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
