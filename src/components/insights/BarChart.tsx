@@ -127,7 +127,7 @@ export function BarChart({
   }
 
   return (
-    <View>
+    <View style={styles.chart}>
       <Svg aria-hidden width="100%" height={PLOT_HEIGHT} style={styles.plot}>
         {bars.map(renderBar)}
       </Svg>
@@ -137,6 +137,8 @@ export function BarChart({
 }
 
 const styles = StyleSheet.create({
+  // Using the card's padding widens the columns to 44 pt on a phone that is 360 pt wide.
+  chart: { marginHorizontal: -6 },
   plot: { position: 'absolute' },
   columns: { flexDirection: 'row' },
   column: { flex: 1, minWidth: 0, alignItems: 'center', paddingTop: PLOT_HEIGHT + spacing.sm },

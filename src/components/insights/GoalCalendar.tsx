@@ -13,7 +13,7 @@ import { formatCount } from '../../domain/formatNumbers';
 import { formatDate } from '../../domain/formatTimes';
 import type { StepHistory } from '../../domain/insights';
 import { spacing } from '../../theme';
-import { Card, Icon, Row, RowLabel, Text } from '../ui';
+import { Card, ProgressRings, Row, RowLabel, Text } from '../ui';
 import { CalendarDay } from './CalendarDay';
 
 interface GoalCalendarProps {
@@ -56,6 +56,7 @@ export function GoalCalendar({
               weight="medium"
               color="textSecondary"
               align="center"
+              maxFontSizeMultiplier={1.2}
               style={styles.cell}
             >
               {formatDate(date, 'weekdayInitial')}
@@ -80,9 +81,15 @@ export function GoalCalendar({
         ))}
       </View>
       {sharedGoalDates.length > 0 && (
-        <Row gap="xs" style={styles.legend}>
-          <Icon name="heart" size={14} tone="partner" />
-          <Text variant="caption" color="textSecondary">
+        <Row gap="sm" style={styles.legend}>
+          <ProgressRings
+            size={18}
+            strokeWidth={2}
+            partnerStrokeWidth={2}
+            selfProgress={1}
+            partnerProgress={1}
+          />
+          <Text variant="caption" color="textSecondary" style={styles.legendText}>
             You both met your goals
           </Text>
         </Row>
@@ -92,8 +99,9 @@ export function GoalCalendar({
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.md },
+  grid: { gap: spacing.sm },
   week: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center' },
   legend: { justifyContent: 'center' },
+  legendText: { flexShrink: 1 },
 });

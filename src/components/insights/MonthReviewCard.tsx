@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -6,7 +5,7 @@ import { formatCount, formatNumber } from '../../domain/formatNumbers';
 import { formatDate } from '../../domain/formatTimes';
 import type { MonthReview, MonthReviewState } from '../../domain/monthReview';
 import { radius, spacing, useTheme } from '../../theme';
-import { Button, Icon, ProgressRings, Row, StatRow, Text } from '../ui';
+import { Button, CoupleCard, Icon, ProgressRings, Row, StatRow, Text } from '../ui';
 
 interface MonthReviewCardProps {
   title: string;
@@ -62,20 +61,15 @@ export function MonthReviewCard({
   onInvite,
   onRetry,
 }: MonthReviewCardProps): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   return (
-    <LinearGradient
-      colors={[tones.self.tint, tones.plus.tint, tones.partner.tint]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <CoupleCard>
       <Row>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
         {state.status === 'loading' && (
-          <ActivityIndicator aria-label="Loading" color={colors.primary} />
+          <ActivityIndicator accessibilityLabel="Loading" color={colors.primary} />
         )}
         <ProgressRings
           size={44}
@@ -94,12 +88,11 @@ export function MonthReviewCard({
       )}
       {state.status === 'unpaired' && <Button label="Invite a partner" onPress={onInvite} />}
       {state.status === 'failed' && <Button label="Try again" onPress={onRetry} />}
-    </LinearGradient>
+    </CoupleCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
   title: { flex: 1 },
   stats: { paddingVertical: spacing.md, borderRadius: radius.row },
 });

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,8 +6,8 @@ import { calculateProgress, type DayProgress } from '../../domain/days';
 import { formatCount, formatNumber, formatPercent } from '../../domain/formatNumbers';
 import { formatDate } from '../../domain/formatTimes';
 import type { Streak } from '../../domain/streaks';
-import { radius, spacing, useTheme } from '../../theme';
-import { Icon, ProgressRings, Row, Text, useIsCompact } from '../ui';
+import { spacing, useTheme } from '../../theme';
+import { CoupleCard, Icon, ProgressRings, Row, Text, useIsCompact } from '../ui';
 
 interface CoupleStreakCardProps {
   /** Null while either person hides steps. */
@@ -53,7 +52,7 @@ export function CoupleStreakCard({
   selfDays,
   partnerDays,
 }: CoupleStreakCardProps): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const dayRingSize = useIsCompact() ? 31 : 38;
   const { title, caption } = describeStreak(streak);
 
@@ -75,12 +74,7 @@ export function CoupleStreakCard({
   }
 
   return (
-    <LinearGradient
-      colors={[tones.self.tint, tones.partner.tint]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <CoupleCard>
       <Row>
         <View accessible style={styles.summary}>
           <Text variant={streak?.current ? 'display' : 'stat'}>{title}</Text>
@@ -106,12 +100,11 @@ export function CoupleStreakCard({
           </View>
         ))}
       </View>
-    </LinearGradient>
+    </CoupleCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.lg, borderRadius: radius.card },
   summary: { flex: 1 },
   week: { flexDirection: 'row', justifyContent: 'space-between' },
   day: { alignItems: 'center', gap: spacing.xs },
