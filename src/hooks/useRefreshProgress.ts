@@ -5,7 +5,7 @@ import { fetchPartner } from '../store/partner/thunks';
 import { refreshSteps } from '../store/steps/thunks';
 import { useAppDispatch } from './useAppStore';
 
-/** Returns the pull-to-refresh handler of Home and Together. */
+/** Returns the pull-to-refresh handler of Home, Together and Insights. */
 export function useRefreshProgress(): () => Promise<unknown> {
   const dispatch = useAppDispatch();
   return () =>

@@ -41,7 +41,7 @@ export function useStrideLevelOptions(): StrideLevelOptions {
   const changeConsent = useConsentChange();
   const settingsAction = useLocationSettingsAction();
   const isStrideRunning = useAppSelector(selectStrideTimer) !== null;
-  const { strideLevel } = useAppSelector(selectConsent);
+  const { strideLevel, continuousLevel } = useAppSelector(selectConsent);
   const { pendingUpgrade } = useAppSelector(selectSharingStatus);
   const preferredLevel = useAppSelector(selectPreferredLevel);
   const permission = useAppSelector(selectLocationPermission);
@@ -53,6 +53,7 @@ export function useStrideLevelOptions(): StrideLevelOptions {
       label: 'Stride location',
       selectedLevel: isStrideRunning ? strideLevel : preferredLevel,
       pendingLevel: pendingUpgrade?.strideLevel,
+      isContinuousOn: continuousLevel !== 'off',
       hasPlus,
       units,
       onSelect: (level) => changeConsent(setStrideLevel(level)),

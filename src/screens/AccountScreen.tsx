@@ -43,6 +43,13 @@ const PLUS_DESCRIPTIONS = {
   none: 'One subscription covers you both',
 };
 
+function describeSignOut(partnerName: string | undefined): string {
+  const stepsNote = 'Your steps keep counting on this phone.';
+  return partnerName
+    ? `Location sharing stops, and ${partnerName} gets no new steps until you sign in again. ${stepsNote}`
+    : stepsNote;
+}
+
 export function AccountScreen({ navigation }: RootScreenProps<'Account'>): ReactElement {
   const dispatch = useAppDispatch();
   const { config } = useServices();
@@ -152,7 +159,7 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
       <ConfirmSheet
         isVisible={isConfirmingSignOut}
         title="Sign out?"
-        message="Location sharing stops, and your partner gets no new steps until you sign in again. Your steps keep counting on this phone."
+        message={describeSignOut(partnerName)}
         confirmLabel="Sign out"
         onCancel={() => setIsConfirmingSignOut(false)}
         onConfirm={() => {

@@ -65,9 +65,7 @@ export function DeleteAccountScreen({
       )}
       <ListSection
         title="This removes, for good"
-        footnote={
-          isSubscriber ? undefined : 'It doesn’t cancel a subscription. Only the store can do that.'
-        }
+        footnote={isSubscriber ? undefined : 'It doesn’t cancel a subscription in the store.'}
       >
         <ListRow
           icon="footsteps"

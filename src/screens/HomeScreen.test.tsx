@@ -9,6 +9,7 @@ import {
   recordSteps,
   signIn,
 } from '../../test/sessions';
+import { startPreview } from '../store/entitlement/thunks';
 import { fetchPairing } from '../store/pairing/thunks';
 import { selectToday } from '../store/steps/selectors';
 
@@ -106,4 +107,22 @@ it('reports a pairing that the partner ended until the notice is dismissed', asy
   await pressControl('Got it');
 
   expect(screen.queryByText('Your pairing has ended')).toBeNull();
+});
+
+describe('goal alert offer', () => {
+  it('requests the notification permission for an unpaired user with Plus', async () => {
+    const app = await createOnboardedApp();
+    await app.dispatch(startPreview());
+    await renderScreen(app, 'Tabs');
+
+    await pressControl(/^Notify me/);
+
+    expect(await app.services.notifications.getPermission()).toBe('granted');
+  });
+
+  it('is absent without Plus', async () => {
+    await renderScreen(await createOnboardedApp(), 'Tabs');
+
+    expect(screen.queryByText(/^Notify me/)).toBeNull();
+  });
 });

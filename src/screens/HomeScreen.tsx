@@ -9,12 +9,13 @@ import { PartnerCard } from '../components/home/PartnerCard';
 import { TodayCard } from '../components/home/TodayCard';
 import { NoticeList } from '../components/sharing/NoticeList';
 import { SharingBanner } from '../components/sharing/SharingBanner';
-import { Notice, Screen } from '../components/ui';
+import { LinkBanner, Notice, Screen, useIsCompact, useIsLargeText } from '../components/ui';
 import { calculateProgress, isGoalMet } from '../domain/days';
 import { formatDate, formatTime } from '../domain/formatTimes';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useEncouragementSender } from '../hooks/useEncouragementSender';
 import { useLocationNotices } from '../hooks/useLocationNotices';
+import { useNotificationOffer } from '../hooks/useNotificationOffer';
 import { usePairingOutcomeNotice } from '../hooks/usePairingOutcomeNotice';
 import { usePairingPrompt } from '../hooks/usePairingPrompt';
 import { useRefreshProgress } from '../hooks/useRefreshProgress';
@@ -22,6 +23,7 @@ import { useSharingSummary } from '../hooks/useSharingSummary';
 import type { TabScreenProps } from '../navigation/types';
 import { selectCurrentTime } from '../store/clock/slice';
 import { selectIsForeground, selectIsOffline } from '../store/connection/selectors';
+import { selectHasPlus } from '../store/entitlement/selectors';
 import { selectPartner, selectPartnerToday } from '../store/partner/selectors';
 import type { Partner } from '../store/partner/slice';
 import { selectPartnerLocation } from '../store/partnerLocation/selectors';
@@ -128,6 +130,18 @@ function PartnerSection({ partner }: { partner: Partner }): ReactElement {
   );
 }
 
+/** Pairing and Together offer notifications too, but a user without a partner sees neither offer. */
+function GoalAlertOffer(): ReactElement | null {
+  const offer = useNotificationOffer('Notify me when my goal is close');
+  const hasPlus = useAppSelector(selectHasPlus);
+  if (!offer?.action || !hasPlus) return null;
+  return (
+    <LinkBanner icon="notifications-outline" onPress={offer.action.onPress}>
+      {offer.message}
+    </LinkBanner>
+  );
+}
+
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const refreshProgress = useRefreshProgress();
   const pairingPrompt = usePairingPrompt();
@@ -135,6 +149,17 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const currentTime = useAppSelector(selectCurrentTime);
   const partner = useAppSelector(selectPartner);
   const { displayName } = useAppSelector(selectProfile);
+  const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
+
+  // Where Home scrolls, the fact that a location is visible must not be below the fold.
+  const isBannerFirst = sharingSummary?.tone !== undefined && (isCompact || isLargeText);
+  const sharingBanner = sharingSummary && (
+    <SharingBanner
+      summary={sharingSummary}
+      onPress={() => navigation.navigate('SharingSettings')}
+    />
+  );
 
   return (
     <Screen onRefresh={refreshProgress}>
@@ -143,15 +168,12 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         displayName={displayName}
         onOpenAccount={() => navigation.navigate('Account')}
       />
+      {isBannerFirst && sharingBanner}
       <NoticeSection />
       <TodaySection />
       {partner ? <PartnerSection partner={partner} /> : <PairingPromptCard {...pairingPrompt} />}
-      {sharingSummary && (
-        <SharingBanner
-          summary={sharingSummary}
-          onPress={() => navigation.navigate('SharingSettings')}
-        />
-      )}
+      {!partner && <GoalAlertOffer />}
+      {!isBannerFirst && sharingBanner}
     </Screen>
   );
 }

@@ -27,6 +27,7 @@ interface PartnerLocationViewProps {
   onBack: () => void;
 }
 
+const MIN_ILLUSTRATION_SIZE = 56;
 const MAX_ILLUSTRATION_SIZE = 176;
 
 function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactElement {
@@ -60,9 +61,11 @@ function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactE
         ) : (
           <MapPlaceholder
             maxGraphicSize={MAX_ILLUSTRATION_SIZE}
-            renderGraphic={(size) => (
-              <RingIllustration icon={icon} tone={illustrationTone} size={size} />
-            )}
+            renderGraphic={(size) =>
+              size >= MIN_ILLUSTRATION_SIZE && (
+                <RingIllustration icon={icon} tone={illustrationTone} size={size} />
+              )
+            }
             title={message}
             caption={
               location.state === 'unavailable'

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Linking, useWindowDimensions } from 'react-native';
+import { Linking } from 'react-native';
 import { ManageButton } from '../components/plus/ManageButton';
 import { PartnerSubscriptionCard } from '../components/plus/PartnerSubscriptionCard';
 import { PlanOptions } from '../components/plus/PlanOptions';
@@ -9,7 +9,14 @@ import { PlusLinks } from '../components/plus/PlusLinks';
 import { isPurchaseOutcome, PurchaseNotice } from '../components/plus/PurchaseNotice';
 import { SubscribeButton } from '../components/plus/SubscribeButton';
 import { SubscriptionCard } from '../components/plus/SubscriptionCard';
-import { Button, ConfirmSheet, Screen, showToast, useIsCompact } from '../components/ui';
+import {
+  Button,
+  ConfirmSheet,
+  Screen,
+  showToast,
+  useIsCompact,
+  useIsLargeText,
+} from '../components/ui';
 import { useServices } from '../contexts/ServicesContext';
 import type { Plan } from '../domain/entitlement';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
@@ -27,9 +34,6 @@ import { selectCurrentTime } from '../store/clock/slice';
 import { selectEntitlement } from '../store/entitlement/selectors';
 import { fetchEntitlement } from '../store/entitlement/thunks';
 
-/** Above this text scale a pinned footer would leave no room for the content. */
-const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
-
 function showOpenError(): void {
   showToast('That page couldn’t be opened. Please try again.', 'error');
 }
@@ -45,7 +49,7 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElemen
   const status = useAppSelector(selectPurchaseStatus);
   const isBusy = useAppSelector(selectIsBillingBusy);
   const isCompact = useIsCompact();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('annual');
   const [hasRequestedPlans, setHasRequestedPlans] = useState(false);
 
@@ -61,7 +65,7 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElemen
   const offer = offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0];
   const plan = offer?.plan ?? selectedPlan;
   const outcome = !subscription && isPurchaseOutcome(status) ? status : null;
-  const isFooterPinned = !isCompact && fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
+  const isFooterPinned = !isCompact && !isLargeText;
 
   function confirmPurchase(): void {
     setHasRequestedPlans(true);
@@ -110,7 +114,7 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>): ReactElemen
       <PlusHeader
         entitlement={entitlement}
         currentTime={currentTime}
-        isCondensed={isCompact || outcome !== null}
+        isCondensed={!isFooterPinned || outcome !== null}
       />
       {subscription && <SubscriptionCard subscription={subscription} partnerName={partnerName} />}
       {isInherited && !arePlansVisible && partnerName !== null && (

@@ -41,7 +41,14 @@ export function RoutesScreen({ navigation }: TabScreenProps<'Routes'>): ReactEle
 
   function renderPlaceholder(): ReactElement {
     if (status === 'loading') {
-      return <ActivityIndicator aria-label="Loading routes" color={colors.textSecondary} />;
+      // ActivityIndicator does not translate `aria-*` props on a phone.
+      return (
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading routes"
+          color={colors.textSecondary}
+        />
+      );
     }
     if (status === 'failed') {
       return (

@@ -5,9 +5,9 @@ import { signOut } from '../store/session/thunks';
 
 async function renderContinuousSheet() {
   const { app, backend } = await createWalker();
-  await renderScreen(app, 'SharingSettings');
+  const navigationRef = await renderScreen(app, 'SharingSettings');
   await pressControl(/^Continuous sharing/, 'switch');
-  return { app, backend };
+  return { app, backend, navigationRef };
 }
 
 it('shares nothing while the continuous sheet is unconfirmed', async () => {
@@ -69,4 +69,25 @@ it('offers sign-in instead of an invite after signing out of a pairing', async (
   await act(() => app.dispatch(signOut()));
 
   expect(screen.getByRole('button', { name: 'Sign in again' })).toBeVisible();
+});
+
+it('does not describe the Off level as unshared during continuous sharing', async () => {
+  await renderContinuousSheet();
+
+  await pressControl('Share continuously');
+
+  expect(screen.getByRole('radio', { name: /^Off/ })).toHaveTextContent(
+    /Continuous sharing stays on/,
+  );
+});
+
+it('closes an open sheet when another screen opens', async () => {
+  const { navigationRef } = await renderContinuousSheet();
+
+  act(() => navigationRef.navigate('PartnerLive'));
+  await advanceUiTime();
+
+  expect(
+    screen.queryByText('Share between walks too?', { includeHiddenElements: true }),
+  ).toBeNull();
 });

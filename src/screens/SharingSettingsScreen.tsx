@@ -99,8 +99,8 @@ function StrideLevelSection({ partnerName }: SectionProps): ReactElement {
           title="Stride location"
           description={
             isStrideRunning
-              ? 'For the walk you’re on. The next one starts with sharing off.'
-              : 'Every walk starts with sharing off. Your choice here is only offered, to turn on with one tap.'
+              ? 'For the walk you’re on. The next one starts at Off.'
+              : 'Every walk starts at Off. The level you pick here is offered then, and needs a tap to turn on.'
           }
         />
       </Row>
@@ -193,7 +193,7 @@ function RevokeButton(): ReactElement {
         haptic="medium"
         onPress={handlePress}
       />
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
         Stops at once and deletes your last location.
       </Text>
     </>

@@ -195,7 +195,6 @@ function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
       <LevelSheet
         isVisible={isLevelSheetVisible}
         partnerName={partnerName}
-        isContinuousOn={consent.continuousLevel !== 'off'}
         optionsProps={optionsProps}
         permissionNotice={permissionNotice}
         onInvite={() => navigation.navigate('Pairing')}

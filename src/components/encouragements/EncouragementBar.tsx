@@ -19,8 +19,8 @@ export function EncouragementBar({
 }: EncouragementSenderProps): ReactElement {
   return (
     <View style={styles.bar}>
-      <Row>
-        <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+      <Row isSpread>
+        <Text role="heading" variant="heading" style={styles.title}>
           Encourage {partnerName}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -34,5 +34,5 @@ export function EncouragementBar({
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.md, marginTop: spacing.xs },
-  title: { flex: 1 },
+  title: { maxWidth: '100%' },
 });

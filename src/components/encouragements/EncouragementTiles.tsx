@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ENCOURAGEMENT_KINDS, type EncouragementKind } from '../../domain/encouragements';
 import { radius, spacing, useTheme } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Text, Touchable, useIsLargeText } from '../ui';
 import { ENCOURAGEMENT_LABELS } from './encouragementLabels';
 
 interface EncouragementTilesProps {
@@ -11,11 +11,9 @@ interface EncouragementTilesProps {
   onSend: (kind: EncouragementKind) => void;
 }
 
-const MAX_ROW_FONT_SCALE = 1.3;
-
 export function EncouragementTiles({ layout, onSend }: EncouragementTilesProps): ReactElement {
   const { colors, shadows, tones } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isGrid = layout === 'grid';
   const surfaceStyle = isGrid
     ? { backgroundColor: tones.self.tint, paddingVertical: spacing.xl }
@@ -28,11 +26,7 @@ export function EncouragementTiles({ layout, onSend }: EncouragementTilesProps):
           key={kind}
           haptic="light"
           onPress={() => onSend(kind)}
-          style={[
-            styles.tile,
-            surfaceStyle,
-            (isGrid || fontScale > MAX_ROW_FONT_SCALE) && styles.halfWidth,
-          ]}
+          style={[styles.tile, surfaceStyle, (isGrid || isLargeText) && styles.halfWidth]}
         >
           <Icon name={ENCOURAGEMENT_LABELS[kind].icon} size={isGrid ? 28 : 24} tone="self" />
           <Text variant={isGrid ? 'label' : 'micro'} weight="semibold" align="center">

@@ -45,8 +45,7 @@ const styles = StyleSheet.create({
   container: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.lg,
   },
   graphicArea: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   title: { marginBottom: spacing.xs, paddingHorizontal: spacing.lg },

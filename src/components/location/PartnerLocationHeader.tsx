@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PartnerLocationState } from '../../domain/partnerLocation';
-import { Avatar, Row, Text, useIsCompact } from '../ui';
-import { LocationBadge } from './LocationBadge';
+import { Avatar, Row, Text, useAnnouncement, useIsCompact, useIsLargeText } from '../ui';
+import { LOCATION_BADGES, LocationBadge } from './LocationBadge';
 
 interface PartnerLocationHeaderProps {
   name: string;
@@ -18,9 +18,12 @@ export function PartnerLocationHeader({
   state,
 }: PartnerLocationHeaderProps): ReactElement {
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
+  useAnnouncement(`${name}: ${LOCATION_BADGES[state].label}`);
+
   return (
     <Row>
-      <Avatar name={name} tone="partner" size={48} />
+      {!isLargeText && <Avatar name={name} tone="partner" size={48} />}
       <Row isSpread gap="sm" style={styles.body}>
         <View style={styles.text}>
           <Text role="heading" variant={isCompact ? 'label' : 'heading'} weight="bold">
@@ -32,15 +35,14 @@ export function PartnerLocationHeader({
             </Text>
           )}
         </View>
-        <View aria-live="polite">
-          <LocationBadge state={state} />
-        </View>
+        <LocationBadge state={state} />
       </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
+  // The badge wraps above the title, so that a long name cannot push it out of view.
+  body: { flex: 1, flexWrap: 'wrap-reverse' },
   text: { maxWidth: '100%' },
 });

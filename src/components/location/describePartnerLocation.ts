@@ -38,12 +38,12 @@ export function describePartnerLocation(
     case 'approximate':
       return {
         title: liveTitle,
-        message: `Somewhere in this area. They chose to share within about ${AREA_SIZE_LABELS[units]}, ${scope}.`,
+        message: `Somewhere in this area. ${name} chose to share within about ${AREA_SIZE_LABELS[units]}, ${scope}.`,
       };
     case 'precise':
       return {
         title: liveTitle,
-        message: `${isStride ? 'Walking now. ' : ''}They chose to share an exact position, ${scope}.`,
+        message: `${isStride ? 'Walking now. ' : ''}${name} chose to share an exact position, ${scope}.`,
       };
     case 'paused':
       return {

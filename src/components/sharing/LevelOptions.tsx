@@ -10,6 +10,7 @@ export interface LevelOptionsProps {
   selectedLevel: SharingLevel;
   /** The level that was requested and that the server has not confirmed. */
   pendingLevel?: SharingLevel;
+  isContinuousOn?: boolean;
   hasPlus: boolean;
   units: Units;
   onSelect: (level: SharingLevel) => void;
@@ -20,12 +21,13 @@ export function LevelOptions({
   levels = ['off', 'approximate', 'precise'],
   selectedLevel,
   pendingLevel,
+  isContinuousOn = false,
   hasPlus,
   units,
   onSelect,
 }: LevelOptionsProps): ReactElement {
   const descriptions: Record<SharingLevel, string> = {
-    off: 'The walk isn’t shared',
+    off: isContinuousOn ? 'Continuous sharing stays on' : 'The walk isn’t shared',
     approximate: `An area of about ${AREA_SIZE_LABELS[units]}`,
     precise: 'Your exact position',
   };

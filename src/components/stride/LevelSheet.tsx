@@ -7,7 +7,6 @@ import { ConfirmSheet, Notice, Sheet, Text } from '../ui';
 interface LevelSheetProps {
   isVisible: boolean;
   partnerName: string | null;
-  isContinuousOn: boolean;
   optionsProps: LevelOptionsProps;
   permissionNotice: NoticeContent | null;
   onInvite: () => void;
@@ -17,7 +16,6 @@ interface LevelSheetProps {
 export function LevelSheet({
   isVisible,
   partnerName,
-  isContinuousOn,
   optionsProps,
   permissionNotice,
   onInvite,
@@ -50,10 +48,7 @@ export function LevelSheet({
   return (
     <Sheet isVisible={isVisible} title="Share this walk" onClose={onClose}>
       <Text color="textSecondary">
-        Choose what {partnerName} sees until this walk ends.{' '}
-        {isContinuousOn
-          ? 'Continuous sharing stays on, even if you choose Off.'
-          : 'You can change it at any time.'}
+        Choose what {partnerName} sees until this walk ends. You can change it at any time.
       </Text>
       <LevelOptions {...optionsProps} onSelect={handleSelect} />
       {permissionNotice && <Notice {...permissionNotice} />}

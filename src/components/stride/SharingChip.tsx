@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { SharingStatus } from '../../domain/sharing';
 import { MapButton, type MapButtonProps } from '../location/MapButton';
-import { isLocationUpgradePending } from '../sharing/describeSharing';
+import { canRevokeLocation, isLocationUpgradePending } from '../sharing/describeSharing';
 import { LEVEL_APPEARANCES, PENDING_UPGRADE_LABEL } from '../sharing/sharingLevels';
 
 export interface SharingChipProps {
@@ -10,6 +10,9 @@ export interface SharingChipProps {
   onChooseLevel: () => void;
   onResumeSharing: () => void;
 }
+
+/** Below this width, divided by the font scale, the chip and Revoke leave no room for an icon. */
+const MIN_ICON_WINDOW_WIDTH = 375;
 
 function getLevelAppearance({
   mode,
@@ -46,7 +49,17 @@ function getButtonProps({
 }
 
 export function SharingChip(props: SharingChipProps): ReactElement {
-  return <MapButton {...getButtonProps(props)} haptic="selection" style={styles.chip} />;
+  const { width, fontScale } = useWindowDimensions();
+  const { icon, ...buttonProps } = getButtonProps(props);
+  const isIconHidden = canRevokeLocation(props.status) && width / fontScale < MIN_ICON_WINDOW_WIDTH;
+  return (
+    <MapButton
+      {...buttonProps}
+      icon={isIconHidden ? undefined : icon}
+      haptic="selection"
+      style={styles.chip}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
