@@ -3,6 +3,7 @@ import { test } from '../support/fixtures';
 import { createInvite, LONG_NAMES, toggleStepSharing } from '../support/pairing';
 import type { Phone } from '../support/phone';
 import { captureScreenshots } from '../support/screenshots';
+import { simulateMovement, startSharedStride } from '../support/strides';
 
 async function captureBothTabs(phone: Phone, state: string, displayName?: 'small') {
   await captureScreenshots(phone, `home-${state}`, displayName);
@@ -54,6 +55,23 @@ test('Home and Together with history', async ({ environment }) => {
   await toggleStepSharing(jonah);
   await maya.findText('Steps not shared').waitFor();
   await captureBothTabs(maya, 'steps-hidden');
+});
+
+test('Home during and after a shared stride', async ({ environment }) => {
+  const { maya, jonah } = await environment.createCouple({ historyDays: 40 });
+  await startSharedStride(jonah, 'Approximate');
+  await simulateMovement(environment, jonah, 4 * MINUTE_MS);
+  await jonah.tapButton('Minimize walk');
+  await captureScreenshots(jonah, 'home-sharing', 'small');
+  await captureScreenshots(jonah, 'home-sharing');
+  await maya.findText('See their walk').waitFor();
+  await captureScreenshots(maya, 'home-partner-walking');
+
+  await jonah.tapTab('Return to your walk');
+  await jonah.tapButton('Arrive');
+  await jonah.tapButton('Done');
+  await jonah.findButton('Remove it now').waitFor();
+  await captureScreenshots(jonah, 'home-arrived');
 });
 
 test('Home after travel', async ({ environment, backend }) => {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { refuseNextRequest } from '../support/networkFaults';
 import { LONG_NAMES } from '../support/pairing';
 import {
   openPlus,
@@ -60,6 +61,33 @@ test('Plus purchases that do not complete', async ({ environment }) => {
   await phone.tapButton('Subscribe');
   await captureWhenVisible(phone, 'We can’t reach Alongside', 'plus-offline');
   await captureScreenshots(phone, 'plus-offline', 'small');
+});
+
+test('Plus purchases that the server does not record', async ({ environment }) => {
+  const phone = await environment.createSignedInPhone('maya@example.com', 'Maya');
+  await openPlus(phone);
+
+  await refuseNextRequest(phone, 'POST /purchases', 422, 'purchase_invalid');
+  await phone.tapButton('Subscribe');
+  await captureWhenVisible(phone, /didn’t confirm this purchase/, 'plus-unverified');
+
+  await refuseNextRequest(phone, 'POST /purchases', 409, 'purchase_owned_by_another_account');
+  await phone.tapButton('Restore');
+  await captureWhenVisible(phone, /already in use/, 'plus-other-account');
+
+  await refuseNextRequest(phone, 'POST /purchases', 503, 'store_unavailable');
+  await phone.tapButton('Restore');
+  await captureWhenVisible(phone, /isn’t confirmed yet/, 'plus-unrecorded');
+});
+
+test('Plus when the store cannot list purchases', async ({ environment }) => {
+  const phone = await environment.createSignedInPhone('maya@example.com', 'Maya');
+  await openPlus(phone);
+  await phone.page.evaluate(() => {
+    devPhone.services.billing.restore = () => Promise.reject(new Error('The store is unreachable'));
+  });
+  await phone.tapButton('Restore');
+  await captureWhenVisible(phone, /couldn’t check your purchases/, 'plus-restore-failed');
 });
 
 test('Plus with a subscription', async ({ environment, backend }) => {

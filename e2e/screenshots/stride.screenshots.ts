@@ -89,6 +89,14 @@ test('pending and failing sharing', async ({ environment }) => {
 
   await maya.tapButton('Revoke');
   await captureScreenshots(maya, 'stride-revoke-pending');
+
+  await maya.setOnline(true);
+  const touches = [{ identifier: 0, clientX: 100, clientY: 300 }];
+  await maya.page
+    .getByRole('img', { name: 'Map of your route' })
+    .dispatchEvent('touchstart', { touches, changedTouches: touches });
+  await expect(maya.findButton('Re-centre')).toBeVisible();
+  await captureScreenshots(maya, 'stride-map-touched');
 });
 
 test('restored and inactive stride', async ({ environment }) => {
