@@ -27,7 +27,7 @@ import {
   startStride,
 } from './support/strides';
 
-async function recordRoute(environment: Environment, phone: Phone, durationMs: number) {
+async function startRecording(environment: Environment, phone: Phone, durationMs: number) {
   await startStride(phone);
   await enableMap(phone);
   await simulateMovement(environment, phone, durationMs);
@@ -256,7 +256,7 @@ test.describe('storage', () => {
   }) => {
     const phone = await environment.createOnboardedPhone();
     await seedRoutes(phone, 2);
-    await recordRoute(environment, phone, 5 * MINUTE_MS);
+    await startRecording(environment, phone, 5 * MINUTE_MS);
     await phone.page.evaluate(() => devPhone.services.storage.setFull(true));
 
     await phone.tapButton('End');
@@ -272,7 +272,7 @@ test.describe('storage', () => {
     environment,
   }) => {
     const phone = await environment.createOnboardedPhone();
-    await recordRoute(environment, phone, HOUR_MS);
+    await startRecording(environment, phone, HOUR_MS);
     await simulateMovement(environment, phone, 30 * MINUTE_MS);
     await phone.tapButton('Stop');
     await phone.tapTab('Routes');

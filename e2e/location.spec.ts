@@ -1,7 +1,8 @@
 import { signOut } from './support/account';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './support/environment';
+import { HOUR_MS, MINUTE_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
+import { PREVIEW_MS } from './support/plus';
 import {
   createSharedStride,
   createWalkerAndPartner,
@@ -47,7 +48,7 @@ test('a free user who shares Approximate appears as an area, with no pin', async
   environment,
 }) => {
   const { walker, partner } = await createWalkerAndPartner(environment);
-  await environment.advanceClock(8 * DAY_MS);
+  await environment.advanceClock(PREVIEW_MS + MINUTE_MS);
 
   await startSharedStride(walker, 'Approximate');
 
@@ -230,7 +231,7 @@ test('continuous sharing opens the Plus screen and stays off without Plus', asyn
   environment,
 }) => {
   const { walker } = await createWalkerAndPartner(environment);
-  await environment.advanceClock(8 * DAY_MS);
+  await environment.advanceClock(PREVIEW_MS + MINUTE_MS);
   await openSharingSettings(walker);
 
   await findSwitch(walker, 'Continuous sharing').click();

@@ -1,4 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { selectHasPlus } from '../entitlement/selectors';
+import { entitlementsReceived } from '../entitlement/slice';
 import {
   appForegrounded,
   clockTicked,
@@ -10,9 +12,9 @@ import { publishAttempted } from '../location/slice';
 import { requestDelivered, requestRejected } from '../outbox/slice';
 import type { AppStartListening } from '../types';
 import { addReminderListeners } from './reminders';
-import { selectArrival } from './selectors';
+import { selectArrival, selectConsentNotice } from './selectors';
 import { fetchConsent } from './serverConsent';
-import { LOCATION_DOWNGRADE_KIND } from './slice';
+import { LOCATION_DOWNGRADE_KIND, noticeDismissed } from './slice';
 
 const isReconnectEvent = isAnyOf(appForegrounded, signedIn, socketConnected);
 
@@ -32,5 +34,13 @@ export function addConsentListeners(startListening: AppStartListening): void {
       // A device clock that is set ahead expires the arrival before the server does.
       (clockTicked.match(action) && selectArrival(state) !== selectArrival(previousState)),
     effect: (_action, { dispatch }) => dispatch(fetchConsent()),
+  });
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      entitlementsReceived.match(action) && selectHasPlus(state) && !selectHasPlus(previousState),
+    effect: (_action, { dispatch, getState }) => {
+      if (selectConsentNotice(getState()) === 'plusExpired') dispatch(noticeDismissed());
+    },
   });
 }

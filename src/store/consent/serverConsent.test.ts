@@ -7,10 +7,12 @@ import {
   MINUTE_MS,
   skipTime,
 } from '../../../test/createWalker';
+import { mockEntitlements, PARTNER_SUBSCRIPTION } from '../../../test/mockEntitlements';
 import { delayResponse } from '../../../test/sessions';
 import { PREVIEW_DURATION_MS } from '../../domain/entitlement';
 import { resourceChanged } from '../events';
 import { selectActiveStride } from '../stride/selectors';
+import { finishStride, startStride } from '../stride/thunks';
 import { selectConsent, selectConsentNotice } from './selectors';
 import { setContinuousLevel, setShareSteps } from './thunks';
 
@@ -71,6 +73,17 @@ describe('a refused publish', () => {
     expect(selectConsentNotice(app.getState())).toBe('sharingStopped');
   });
 
+  it('no longer shows its notice on the next stride', async () => {
+    const { app, backend } = await createSharingWalker();
+    backend.updateConsent({ stride: null });
+    await advanceTime(30_000);
+    await app.dispatch(finishStride('ended'));
+
+    app.dispatch(startStride());
+
+    expect(selectConsentNotice(app.getState())).toBeNull();
+  });
+
   it('does not say that sharing has stopped while continuous sharing remains', async () => {
     const { app, backend } = await createSharingWalker();
     await app.dispatch(setContinuousLevel('precise'));
@@ -129,6 +142,20 @@ describe('entitlement expiry', () => {
 
     expect(backend.getStoredFix().level).toBe('approximate');
     expect(selectConsentNotice(app.getState())).toBe('plusExpired');
+  });
+
+  it('no longer says that Plus has ended once the partner subscribes', async () => {
+    const { app, backend } = await createWalker();
+    await app.dispatch(setContinuousLevel('precise'));
+    backend.updateConsent({ continuousLevel: 'off', plusExpiredAt: new Date().toISOString() });
+    await skipTime(app, PREVIEW_DURATION_MS);
+    expect(selectConsentNotice(app.getState())).toBe('plusExpired');
+
+    mockEntitlements(app.server, { partner: PARTNER_SUBSCRIPTION });
+    app.dispatch(resourceChanged('entitlement'));
+    await advanceTime();
+
+    expect(selectConsentNotice(app.getState())).toBeNull();
   });
 
   it('keeps consent while only the entitlement stored on the phone has expired', async () => {

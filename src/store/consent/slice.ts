@@ -17,6 +17,7 @@ import {
 import { localDataErased, pairingEnded, sessionEnded, signedIn } from '../events';
 import { requestDelivered, requestEnqueued } from '../outbox/slice';
 import type { SlicePersistence } from '../persistence';
+import { strideStarted } from '../stride/slice';
 
 export const LOCATION_DOWNGRADE_KIND = 'locationDowngrade';
 export const STEPS_DOWNGRADE_KIND = 'stepsDowngrade';
@@ -187,6 +188,9 @@ const slice = createSlice({
         state.unconfirmedDowngradeIds = state.unconfirmedDowngradeIds.filter(
           (id) => id !== item.id,
         );
+      })
+      .addCase(strideStarted, (state) => {
+        if (state.notice === 'sharingStopped') state.notice = null;
       })
       .addCase(signedIn, (state, { payload: { accountId, previousAccountId } }) =>
         previousAccountId === null || previousAccountId === accountId ? state : initialState,

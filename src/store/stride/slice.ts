@@ -107,7 +107,8 @@ const slice = createSlice({
       if (!state.record) return;
       const { outcome, sharingLevel, time } = payload;
       closeInterval(state.record, time);
-      state.record.result = { state: outcome, endedAt: time, sharingLevel, routeStatus: 'saving' };
+      const endedAt = state.record.intervals.at(-1)?.endedAt ?? time;
+      state.record.result = { state: outcome, endedAt, sharingLevel, routeStatus: 'saving' };
       state.restorePrompt = null;
     },
     strideTicked({ record }, { payload: time }: PayloadAction<number>) {

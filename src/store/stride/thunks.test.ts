@@ -49,6 +49,17 @@ describe('a stride without location', () => {
     expect(selectFinishedStride(app.getState())).toMatchObject({ steps: 120, durationMs: 6000 });
   });
 
+  it('ends at the time of the pause if it is finished while paused', async () => {
+    const app = await startTestStride();
+    app.dispatch(pauseStride());
+    const pausedAt = Date.now();
+    await skipTime(app, 60 * MINUTE_MS);
+
+    await app.dispatch(finishStride('ended'));
+
+    expect(selectFinishedStride(app.getState()).endedAt).toBe(pausedAt);
+  });
+
   it('keeps counting after the clock is set back an hour', async () => {
     const app = await startTestStride();
     await addSteps(app, 100);
