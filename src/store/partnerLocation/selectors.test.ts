@@ -4,7 +4,7 @@ import { updateCurrentTime } from '../clock/thunks';
 import { realtimeMessageReceived } from '../connection/slice';
 import { endPairing } from '../pairing/thunks';
 import { signOut } from '../session/thunks';
-import { selectPartnerLocation } from './selectors';
+import { selectIsPartnerLocationLoaded, selectPartnerLocation } from './selectors';
 
 const POSITION = { latitude: 48.858372, longitude: 2.294481 };
 
@@ -79,4 +79,13 @@ it('never stores the partner’s coordinates', async () => {
   await advanceTime(1000);
 
   expect(await readAllStorage(app)).not.toContain(String(POSITION.latitude));
+});
+
+it('is not loaded after a restart until the server answers', async () => {
+  const app = await (await createViewer()).restartApp();
+  expect(selectIsPartnerLocationLoaded(app.getState())).toBe(false);
+
+  app.dispatch(PRECISE_MESSAGE);
+
+  expect(selectIsPartnerLocationLoaded(app.getState())).toBe(true);
 });

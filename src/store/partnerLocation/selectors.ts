@@ -45,3 +45,8 @@ export const selectPartnerLocation = createSelector(
   resolvePartnerLocation,
   { memoize: lruMemoize },
 );
+
+/** Until the server first answers, `selectPartnerLocation` returns `notSharing` without knowing. */
+export function selectIsPartnerLocationLoaded(state: RootState): boolean {
+  return state.partnerLocation.view !== null;
+}
