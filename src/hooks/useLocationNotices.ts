@@ -3,13 +3,22 @@ import {
   CONSENT_NOTICES,
   createArrivalNotice,
   createFailureNotice,
+  createPendingArrivalNotice,
   createPendingDowngradeNotice,
+  createPendingStepsNotice,
+  PENDING_PAIRING_END_NOTICE,
   STRIDE_PROMPTS,
 } from '../components/sharing/locationNotices';
 import type { NoticeContent } from '../components/sharing/NoticeList';
 import { selectIsOffline } from '../store/connection/selectors';
-import { selectConsentNotice, selectSharingStatus } from '../store/consent/selectors';
+import {
+  selectConsentNotice,
+  selectIsHidingStepsPending,
+  selectSharingStatus,
+} from '../store/consent/selectors';
 import { dismissConsentNotice, removeArrivalPoint } from '../store/consent/thunks';
+import { selectPendingItems } from '../store/outbox/selectors';
+import { END_PAIRING_KIND } from '../store/pairing/thunks';
 import { selectStridePrompt } from '../store/stride/selectors';
 import { dismissStridePrompt } from '../store/stride/thunks';
 import { useAppDispatch, useAppSelector } from './useAppStore';
@@ -28,15 +37,31 @@ export function useLocationNotices(): NoticeContent[] {
   const consentNotice = useAppSelector(selectConsentNotice);
   const stridePrompt = useAppSelector(selectStridePrompt);
   const isOffline = useAppSelector(selectIsOffline);
-  const isDowngradeSlow = useDelayedFlag(status.hasPendingDowngrade, PENDING_NOTICE_DELAY_MS);
+  const isHidingStepsPending = useAppSelector(selectIsHidingStepsPending);
+  const isPairingEndPending = useAppSelector(
+    (state) => selectPendingItems(state, END_PAIRING_KIND).length > 0,
+  );
+  const isDowngradeSlow = useDelayedFlag(
+    status.hasPendingDowngrade || isPairingEndPending || isHidingStepsPending,
+    PENDING_NOTICE_DELAY_MS,
+  );
   const settingsAction = useLocationSettingsAction();
 
   // A downgrade can outlive the pairing or the session.
   const name = partnerName ?? 'Your partner';
   const notices: NoticeContent[] = [];
-  if (status.hasPendingDowngrade && (isOffline || isDowngradeSlow)) {
-    notices.push(createPendingDowngradeNotice(name));
+  function getPendingNotice(): NoticeContent | null {
+    if (status.hasPendingDowngrade) {
+      return status.mode === 'arrival'
+        ? createPendingArrivalNotice(name)
+        : createPendingDowngradeNotice(name);
+    }
+    if (isPairingEndPending) return PENDING_PAIRING_END_NOTICE;
+    return isHidingStepsPending ? createPendingStepsNotice(name) : null;
   }
+
+  const pendingNotice = getPendingNotice();
+  if (pendingNotice && (isOffline || isDowngradeSlow)) notices.push(pendingNotice);
   if (status.failure && !status.hasPendingDowngrade) {
     const action = status.failure === 'noPermission' ? settingsAction : undefined;
     notices.push({ ...createFailureNotice(name, status.failure), action });

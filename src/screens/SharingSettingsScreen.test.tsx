@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSharingWalker, createWalker } from '../../test/createWalker';
 import { advanceUiTime, pressControl, renderScreen } from '../../test/renderScreen';
 import { signOut } from '../store/session/thunks';
@@ -90,4 +90,16 @@ it('closes an open sheet when another screen opens', async () => {
   expect(
     screen.queryByText('Share between walks too?', { includeHiddenElements: true }),
   ).toBeNull();
+});
+
+it('reports a pairing that was ended offline as not ended yet', async () => {
+  const { app, backend } = await createWalker();
+  await renderScreen(app, 'SharingSettings');
+  backend.setFault('offline');
+  await pressControl(/^End pairing/);
+
+  fireEvent.press(screen.getAllByText('End pairing').at(-1));
+  await advanceUiTime(1000);
+
+  expect(screen.getByText(/hasn’t ended yet/)).toBeVisible();
 });

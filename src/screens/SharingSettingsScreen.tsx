@@ -100,7 +100,7 @@ function StrideLevelSection({ partnerName }: SectionProps): ReactElement {
           description={
             isStrideRunning
               ? 'For the walk you’re on. The next one starts at Off.'
-              : 'Every walk starts at Off. The level you pick here is offered then, and needs a tap to turn on.'
+              : 'Every walk starts at Off. Pick the level to offer as a one-tap shortcut on your next one.'
           }
         />
       </Row>

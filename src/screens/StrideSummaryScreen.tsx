@@ -2,12 +2,21 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTimeRange, getStrideTitle } from '../components/routes/describeStride';
 import { RouteMap } from '../components/routes/RouteMap';
+import { createUnsharedArrivalNotice } from '../components/sharing/locationNotices';
 import { NoticeList } from '../components/sharing/NoticeList';
 import { SharingBanner } from '../components/sharing/SharingBanner';
 import { GoalProgressCard } from '../components/stride/GoalProgressCard';
 import { RouteStatusNotice } from '../components/stride/RouteStatusNotice';
 import { StrideStats } from '../components/stride/StrideStats';
-import { Button, Card, RingIllustration, Screen, Text, useIsCompact } from '../components/ui';
+import {
+  Button,
+  Card,
+  Notice,
+  RingIllustration,
+  Screen,
+  Text,
+  useIsCompact,
+} from '../components/ui';
 import { formatElapsedTime } from '../domain/formatTimes';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useLocationNotices } from '../hooks/useLocationNotices';
@@ -78,6 +87,9 @@ export function StrideSummaryScreen({
           />
         </View>
       </Card>
+      {hasArrived && stride.sharingLevel === 'off' && sharingSummary && (
+        <Notice isAlert {...createUnsharedArrivalNotice(sharingSummary.partnerName)} />
+      )}
       <NoticeList notices={notices} />
       {today.steps !== null && <GoalProgressCard steps={today.steps} goal={today.goal} />}
       <RouteStatusNotice

@@ -39,7 +39,7 @@ export const CONSENT_NOTICES = {
     icon: 'sparkles',
     tone: 'plus',
     title: 'Plus has ended',
-    message: 'Precise and continuous sharing are off. A shared walk carries on as Approximate.',
+    message: 'Precise and continuous sharing are off. Any walk you’re sharing is now Approximate.',
   },
   sharingStopped: {
     icon: 'eye-off-outline',
@@ -59,12 +59,45 @@ export const STRIDE_PROMPTS = {
   inactive: { icon: 'help-circle-outline', tone: 'paused', title: 'Still walking?' },
 } satisfies Record<string, Omit<NoticeContent, 'message'>>;
 
+const PENDING_APPEARANCE = { icon: 'cloud-offline-outline', tone: 'warning' } as const;
+const PENDING_MESSAGE =
+  'Your change hasn’t gone through yet. Open Alongside again when you’re online.';
+
+export const PENDING_PAIRING_END_NOTICE: NoticeContent = {
+  ...PENDING_APPEARANCE,
+  title: 'Your pairing or invite hasn’t ended yet',
+  message: 'Any steps you shared stay visible until you open Alongside online.',
+};
+
 export function createPendingDowngradeNotice(partnerName: string): NoticeContent {
   return {
-    icon: 'cloud-offline-outline',
-    tone: 'warning',
+    ...PENDING_APPEARANCE,
     title: `${partnerName} may still see your last location`,
-    message: 'Your change hasn’t gone through yet. Open Alongside again when you’re online.',
+    message: PENDING_MESSAGE,
+  };
+}
+
+export function createPendingArrivalNotice(partnerName: string): NoticeContent {
+  return {
+    ...PENDING_APPEARANCE,
+    title: `${partnerName} may not know yet that you arrived`,
+    message: 'They may still see your last location. Open Alongside again when you’re online.',
+  };
+}
+
+export function createPendingStepsNotice(partnerName: string): NoticeContent {
+  return {
+    ...PENDING_APPEARANCE,
+    title: `${partnerName} may still see your steps`,
+    message: PENDING_MESSAGE,
+  };
+}
+
+export function createUnsharedArrivalNotice(partnerName: string): NoticeContent {
+  return {
+    icon: 'notifications-off-outline',
+    title: `${partnerName} wasn’t notified`,
+    message: 'Arrive only tells them when the walk itself is shared.',
   };
 }
 
