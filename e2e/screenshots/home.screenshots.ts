@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../support/environment';
+import { DAY_MS, MINUTE_MS } from '../support/environment';
 import { test } from '../support/fixtures';
 import { createInvite, LONG_NAMES, toggleStepSharing } from '../support/pairing';
 import type { Phone } from '../support/phone';
@@ -29,6 +29,16 @@ test('Home and Together before pairing', async ({ environment, backend }) => {
   await captureScreenshots(phone, 'account-signed-out');
 });
 
+test('Home and Together without an account', async ({ environment }) => {
+  const phone = await environment.createOnboardedPhone();
+  await phone.addSteps(3_180);
+  await captureBothTabs(phone, 'no-account');
+
+  await environment.advanceClock(6.7 * DAY_MS);
+  await phone.addSteps(2_040);
+  await captureScreenshots(phone, 'home-preview-ending');
+});
+
 test('Home and Together on the first day of a pairing', async ({ environment }) => {
   const { maya } = await environment.createCouple();
   await maya.addSteps(1_260);
@@ -37,11 +47,15 @@ test('Home and Together on the first day of a pairing', async ({ environment }) 
 
 test('Home and Together with history', async ({ environment }) => {
   const { maya, jonah } = await environment.createCouple({ historyDays: 40 });
+  await environment.advanceClock(2 * MINUTE_MS);
+  await captureScreenshots(maya, 'home-paired');
+  await maya.tapTab('Together');
   await jonah.tapTab('Together');
   await jonah.tapButton(/Proud of you/);
   await jonah.tapButton(/Let’s walk/);
-  await environment.advanceClock(2 * MINUTE_MS);
-  await captureBothTabs(maya, 'paired');
+  await maya.findText('Walk with me?').waitFor();
+  await captureScreenshots(maya, 'together-paired');
+  await maya.tapTab('Home');
 
   await maya.setOnline(false);
   await captureScreenshots(maya, 'home-offline');

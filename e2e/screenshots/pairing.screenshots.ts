@@ -1,3 +1,4 @@
+import { openAccountRow } from '../support/account';
 import { DAY_MS, MINUTE_MS } from '../support/environment';
 import { test } from '../support/fixtures';
 import {
@@ -30,6 +31,8 @@ test('pairing from invite to confirmation', async ({ environment }) => {
   await maya.tapButton('Confirm pairing');
   await maya.findButton('Done').waitFor();
   await captureScreenshots(maya, 'pairing-active');
+  await maya.tapButton('Done');
+  await openAccountRow(maya, 'Pairing');
   await maya.tapButton('Enter another code');
   await submitInviteCode(maya, 'K7M2QX');
   await maya.page.getByRole('alert').waitFor();

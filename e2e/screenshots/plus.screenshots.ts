@@ -75,7 +75,7 @@ test('Plus purchases that the server does not record', async ({ environment }) =
   await phone.tapButton('Restore');
   await captureWhenVisible(phone, /already in use/, 'plus-other-account');
 
-  await refuseNextRequest(phone, 'POST /purchases', 503, 'store_unavailable');
+  await phone.page.route('**/purchases', (route) => route.abort());
   await phone.tapButton('Restore');
   await captureWhenVisible(phone, /isn’t confirmed yet/, 'plus-unrecorded');
 });

@@ -116,6 +116,9 @@ test('restored and inactive stride', async ({ environment }) => {
   await environment.advanceClock(23 * MINUTE_MS);
   await expect(maya.findText('Still walking?')).toBeVisible();
   await captureScreenshots(maya, 'stride-still-walking');
+
+  await maya.tapButton('Arrive');
+  await captureScreenshots(maya, 'stride-summary-unshared-arrival');
 });
 
 test('stride without Plus or a partner', async ({ environment }) => {

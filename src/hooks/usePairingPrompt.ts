@@ -15,22 +15,29 @@ const DEFAULT_UNPAIRED_CONTENT: Omit<PairingPrompt, 'action'> = {
 export function usePairingPrompt(unpairedContent = DEFAULT_UNPAIRED_CONTENT): PairingPrompt {
   const navigation = useNavigation();
   const pairing = useAppSelector(selectPairing);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
   // Signing out does not end the pairing, so the prompt must not suggest that there is none.
   const isSignedOutWhilePaired = useAppSelector(
-    (state) => !selectIsSignedIn(state) && state.pairing.current?.status === 'active',
+    (state) => !isSignedIn && state.pairing.current?.status === 'active',
   );
 
   function openPairing(): void {
     navigation.navigate('Pairing');
   }
 
+  function openSignIn(): void {
+    navigation.navigate('SignIn');
+  }
+
   if (hasSessionExpired || isSignedOutWhilePaired) {
     return {
       icon: 'key',
       title: 'You’re signed out',
-      message: 'Your steps still count on this phone. Sign in to share them again.',
-      action: { label: 'Sign in again', onPress: () => navigation.navigate('SignIn') },
+      message: hasSessionExpired
+        ? 'This can happen after signing in on another phone. Your steps still count here, and this phone shares nothing.'
+        : 'Your steps still count on this phone. Sign in to share them again.',
+      action: { label: 'Sign in again', onPress: openSignIn },
     };
   }
   if (pairing?.status === 'invited') {
@@ -53,5 +60,6 @@ export function usePairingPrompt(unpairedContent = DEFAULT_UNPAIRED_CONTENT): Pa
   return {
     ...unpairedContent,
     action: { label: 'Invite a partner', onPress: openPairing },
+    secondaryAction: isSignedIn ? undefined : { label: 'I have an account', onPress: openSignIn },
   };
 }

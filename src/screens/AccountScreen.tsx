@@ -3,19 +3,25 @@ import { useState, type ReactElement } from 'react';
 import { ChoiceRow } from '../components/account/ChoiceRow';
 import { ProfileCard } from '../components/account/ProfileCard';
 import { STEP_SOURCE_NAMES } from '../components/account/stepSources';
+import { formatDaysLeft } from '../components/plus/labels';
+import { NoticeList } from '../components/sharing/NoticeList';
 import {
   ConfirmSheet,
   ListRow,
   ListSection,
   SafetyDisclaimer,
   Screen,
+  showToast,
   Text,
 } from '../components/ui';
 import { useServices } from '../contexts/ServicesContext';
 import type { Weekday } from '../domain/dates';
+import type { Entitlement } from '../domain/entitlement';
 import { formatNumber, type Units } from '../domain/formatNumbers';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useLocationNotices } from '../hooks/useLocationNotices';
 import type { RootScreenProps } from '../navigation/types';
+import { selectCurrentTime } from '../store/clock/slice';
 import { selectEntitlement } from '../store/entitlement/selectors';
 import { selectPartner } from '../store/partner/selectors';
 import { selectProfile } from '../store/profile/selectors';
@@ -36,18 +42,28 @@ const WEEK_START_OPTIONS: { value: Weekday; label: string }[] = [
   { value: 5, label: 'Friday' },
 ];
 
-const PLUS_DESCRIPTIONS = {
-  own: 'You’re subscribed',
-  partner: 'Unlocked by partner',
-  preview: 'Free preview',
-  none: 'One subscription covers you both',
-};
+function describeEntitlement(entitlement: Entitlement | null, currentTime: number): string {
+  switch (entitlement?.source) {
+    case 'own':
+      return 'You’re subscribed';
+    case 'partner':
+      return 'Unlocked by partner';
+    case 'preview':
+      return `Free preview · ${formatDaysLeft(entitlement.expiresAt - currentTime)}`;
+    default:
+      return 'One subscription covers you both';
+  }
+}
 
-function describeSignOut(partnerName: string | undefined): string {
-  const stepsNote = 'Your steps keep counting on this phone.';
-  return partnerName
-    ? `Location sharing stops, and ${partnerName} gets no new steps until you sign in again. ${stepsNote}`
-    : stepsNote;
+function describeSignOut(partnerName: string | undefined, entitlement: Entitlement | null): string {
+  const hasAccountPlus = entitlement !== null && entitlement.source !== 'preview';
+  return [
+    partnerName && `Location sharing stops, and ${partnerName} gets no new steps.`,
+    hasAccountPlus && 'Plus comes back when you sign in again.',
+    'Your steps keep counting on this phone.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function AccountScreen({ navigation }: RootScreenProps<'Account'>): ReactElement {
@@ -57,7 +73,9 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const address = useAppSelector(selectAccountAddress);
   const partnerName = useAppSelector((state) => selectPartner(state)?.displayName);
-  const plusSource = useAppSelector((state) => selectEntitlement(state)?.source ?? 'none');
+  const entitlement = useAppSelector(selectEntitlement);
+  const currentTime = useAppSelector(selectCurrentTime);
+  const notices = useLocationNotices();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -74,7 +92,7 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
           icon="sparkles"
           tone="plus"
           title="Alongside Plus"
-          description={PLUS_DESCRIPTIONS[plusSource]}
+          description={describeEntitlement(entitlement, currentTime)}
           onPress={() => navigation.navigate('Plus')}
         />
       </ListSection>
@@ -152,6 +170,8 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
           />
         </ListSection>
       )}
+      {/* An unconfirmed sign-out is reported where its button was. */}
+      {!isSignedIn && <NoticeList notices={notices} />}
       <SafetyDisclaimer />
       <Text variant="caption" color="textSecondary" align="center">
         Version {config.version}
@@ -159,12 +179,13 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
       <ConfirmSheet
         isVisible={isConfirmingSignOut}
         title="Sign out?"
-        message={describeSignOut(partnerName)}
+        message={describeSignOut(partnerName, entitlement)}
         confirmLabel="Sign out"
         onCancel={() => setIsConfirmingSignOut(false)}
         onConfirm={() => {
           setIsConfirmingSignOut(false);
           void dispatch(signOut());
+          showToast('Signed out on this phone.', 'success');
         }}
       />
     </Screen>

@@ -9,6 +9,9 @@ import {
   recordSteps,
   signIn,
 } from '../../test/sessions';
+import { PREVIEW_DURATION_MS } from '../domain/entitlement';
+import { updateCurrentTime } from '../store/clock/thunks';
+import { fetchEncouragements } from '../store/encouragements/thunks';
 import { startPreview } from '../store/entitlement/thunks';
 import { fetchPairing } from '../store/pairing/thunks';
 import { selectToday } from '../store/steps/selectors';
@@ -125,4 +128,43 @@ describe('goal alert offer', () => {
 
     expect(screen.queryByText(/^Notify me/)).toBeNull();
   });
+});
+
+it.each([
+  [25, 0],
+  [23, 1],
+])('with %i hours of preview left, shows %i expiry banners', async (hourCount, expectedCount) => {
+  const app = await createOnboardedApp();
+  await app.dispatch(startPreview());
+  jest.setSystemTime(Date.now() + PREVIEW_DURATION_MS - hourCount * 3_600_000);
+  app.dispatch(updateCurrentTime());
+
+  await renderScreen(app, 'Tabs');
+
+  expect(screen.queryAllByRole('button', { name: /preview ends/ })).toHaveLength(expectedCount);
+});
+
+it('opens Together from an unread encouragement', async () => {
+  const app = await createOnboardedApp();
+  await signIn(app);
+  await pairWithPartner(app);
+  const sentAt = new Date().toISOString();
+  const encouragements = [{ id: 'a', kind: 'proud', direction: 'received', sentAt, readAt: null }];
+  app.server.setResponse('GET /encouragements', {
+    body: { encouragements, unreadCount: 1, remainingToday: 20, nextBefore: null },
+  });
+  await app.dispatch(fetchEncouragements());
+  const navigationRef = await renderScreen(app, 'Tabs');
+
+  await pressControl('Jonah: Proud of you');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Together');
+});
+
+it('opens Sign In for a returning user on a new phone', async () => {
+  const navigationRef = await renderScreen(await createOnboardedApp(), 'Tabs');
+
+  await pressControl('I have an account');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
 });

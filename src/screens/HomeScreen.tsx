@@ -1,15 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { useCallback, type ReactElement } from 'react';
 
 import { StepsUnavailableNotice } from '../components/account/StepsUnavailableNotice';
 import { EncourageButton } from '../components/encouragements/EncourageButton';
+import { ENCOURAGEMENT_LABELS } from '../components/encouragements/encouragementLabels';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { PairingPromptCard } from '../components/home/PairingPromptCard';
 import { PartnerCard } from '../components/home/PartnerCard';
 import { TodayCard } from '../components/home/TodayCard';
 import { NoticeList } from '../components/sharing/NoticeList';
 import { SharingBanner } from '../components/sharing/SharingBanner';
-import { LinkBanner, Notice, Screen, useIsCompact, useIsLargeText } from '../components/ui';
+import { LinkBanner, Notice, Screen, Strong, useIsCompact, useIsLargeText } from '../components/ui';
 import { calculateProgress, isGoalMet } from '../domain/days';
 import { formatDate, formatTime } from '../domain/formatTimes';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
@@ -23,7 +25,11 @@ import { useSharingSummary } from '../hooks/useSharingSummary';
 import type { TabScreenProps } from '../navigation/types';
 import { selectCurrentTime } from '../store/clock/slice';
 import { selectIsForeground, selectIsOffline } from '../store/connection/selectors';
-import { selectHasPlus } from '../store/entitlement/selectors';
+import {
+  selectEncouragements,
+  selectUnreadEncouragementCount,
+} from '../store/encouragements/selectors';
+import { selectEntitlement, selectHasPlus } from '../store/entitlement/selectors';
 import { selectPartner, selectPartnerToday } from '../store/partner/selectors';
 import type { Partner } from '../store/partner/slice';
 import { selectPartnerLocation } from '../store/partnerLocation/selectors';
@@ -130,6 +136,39 @@ function PartnerSection({ partner }: { partner: Partner }): ReactElement {
   );
 }
 
+function UnreadEncouragementBanner({ partner }: { partner: Partner }): ReactElement | null {
+  const navigation = useNavigation();
+  const unreadCount = useAppSelector(selectUnreadEncouragementCount);
+  const encouragement = useAppSelector(selectEncouragements).find(
+    ({ status }) => status === 'received',
+  );
+  if (unreadCount === 0 || !encouragement) return null;
+  const { icon, message } = ENCOURAGEMENT_LABELS[encouragement.kind];
+  return (
+    <LinkBanner
+      icon={icon}
+      tone="partner"
+      onPress={() => navigation.navigate('Tabs', { screen: 'Together' })}
+    >
+      <Strong>{partner.displayName}:</Strong> {message}
+    </LinkBanner>
+  );
+}
+
+function PreviewExpiryBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  const entitlement = useAppSelector(selectEntitlement);
+  const currentTime = useAppSelector(selectCurrentTime);
+  const isLastDay =
+    entitlement?.source === 'preview' && entitlement.expiresAt - currentTime <= millisecondsInDay;
+  if (!isLastDay) return null;
+  return (
+    <LinkBanner icon="sparkles" tone="plus" onPress={() => navigation.navigate('Plus')}>
+      <Strong>Your Plus preview ends within a day.</Strong> You won’t be charged.
+    </LinkBanner>
+  );
+}
+
 /** Pairing and Together offer notifications too, but a user without a partner sees neither offer. */
 function GoalAlertOffer(): ReactElement | null {
   const offer = useNotificationOffer('Notify me when my goal is close');
@@ -170,6 +209,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       />
       {isBannerFirst && sharingBanner}
       <NoticeSection />
+      <PreviewExpiryBanner />
+      {partner && <UnreadEncouragementBanner partner={partner} />}
       <TodaySection />
       {partner ? <PartnerSection partner={partner} /> : <PairingPromptCard {...pairingPrompt} />}
       {!partner && <GoalAlertOffer />}

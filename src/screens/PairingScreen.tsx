@@ -49,6 +49,7 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
   const pairing = useAppSelector(selectPairing);
   const { displayName } = useAppSelector(selectProfile);
   const notificationOffer = useNotificationOffer('Know the moment they join.');
+  const [wasPairedOnOpen] = useState(pairing?.status === 'active');
   const joinRequest = useRequest();
   const confirmRequest = useRequest();
   // Null until the user starts to enter a code or opens an invite link.
@@ -100,7 +101,7 @@ export function PairingScreen({ navigation, route }: RootScreenProps<'Pairing'>)
         displayName={displayName}
         partnerName={partnerName}
         onDone={navigation.goBack}
-        onEnterCode={() => changeCode('')}
+        onEnterCode={wasPairedOnOpen ? () => changeCode('') : undefined}
       />
     );
   }

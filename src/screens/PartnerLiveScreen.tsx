@@ -12,6 +12,7 @@ import { createPartnerOverlays } from '../components/location/mapOverlays';
 import { MapPlaceholder } from '../components/location/MapPlaceholder';
 import { PartnerLocationHeader } from '../components/location/PartnerLocationHeader';
 import { EmptyState, Notice, RingIllustration, Screen, Text } from '../components/ui';
+import type { PartnerLocationState } from '../domain/partnerLocation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useEncouragementSender } from '../hooks/useEncouragementSender';
 import { usePartnerName } from '../hooks/usePartnerName';
@@ -26,6 +27,11 @@ interface PartnerLocationViewProps {
   name: string;
   onBack: () => void;
 }
+
+const PLACEHOLDER_CAPTIONS: Partial<Record<PartnerLocationState, string>> = {
+  unavailable: 'The map returns when it has one again.',
+  arrived: 'No location was sent with it.',
+};
 
 const MIN_ILLUSTRATION_SIZE = 56;
 const MAX_ILLUSTRATION_SIZE = 176;
@@ -67,11 +73,7 @@ function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactE
               )
             }
             title={message}
-            caption={
-              location.state === 'unavailable'
-                ? 'The map returns when it has one again.'
-                : 'A map appears here when they share.'
-            }
+            caption={PLACEHOLDER_CAPTIONS[location.state] ?? 'A map appears here when they share.'}
           />
         )
       }

@@ -65,7 +65,12 @@ export function StepSourceScreen({ navigation }: RootScreenProps<'StepSource'>):
           <Button label="Continue anyway" onPress={leaveScreen} />
         ) : (
           <>
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               Your phone will ask for permission next. Alongside only reads your step count.
             </Text>
             <Button label="Continue" isLoading={isRequesting} onPress={requestAccess} />

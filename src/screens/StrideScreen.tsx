@@ -130,6 +130,7 @@ function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
   const [isLevelSheetVisible, setIsLevelSheetVisible] = useState(false);
 
   const isPaused = stride.state === 'paused';
+  const isShared = partnerName !== null && consent.strideLevel !== 'off';
   const hasMap = isRecordingRoute && (currentFix !== null || points.length > 0);
   const visibilityText = describeLocationVisibility(partnerName, status);
   const openLevelSheet = (): void => setIsLevelSheetVisible(true);
@@ -164,6 +165,7 @@ function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
       footer={
         <StrideControls
           isPaused={isPaused}
+          recipientName={isShared ? partnerName : null}
           onPause={() => dispatch(pauseStride())}
           onResume={() => changeConsent(resumeStride())}
           onFinish={(outcome) => dispatch(finishStride(outcome))}
@@ -179,7 +181,7 @@ function ActiveStride({ stride, navigation }: ActiveStrideProps): ReactElement {
         units={units}
       />
       <Divider />
-      {partnerName !== null && consent.strideLevel !== 'off' ? (
+      {isShared ? (
         <LiveRouteSwitch
           partnerName={partnerName}
           status={status}

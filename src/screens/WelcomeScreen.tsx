@@ -9,6 +9,7 @@ import {
   Screen,
   Text,
   useIsCompact,
+  useIsLargeText,
   type Feature,
 } from '../components/ui';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
@@ -43,6 +44,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   // Erasing the phone's data returns to this screen without restarting the preview.
   const isInPreview = useAppSelector(selectEntitlement)?.source === 'preview';
 
@@ -58,7 +60,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
       <View style={styles.brand}>
         <RingIllustration
           icon="footsteps"
-          size={isCompact ? 104 : 188}
+          size={isCompact || isLargeText ? 104 : 188}
           trackColor={colors.surface}
         />
         <Text role="heading" variant={isCompact ? 'title' : 'display'} style={styles.name}>
@@ -68,7 +70,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           Walk together, even when apart.
         </Text>
       </View>
-      <View style={[styles.features, !isCompact && styles.spaciousFeatures]}>
+      <View style={!isLargeText && [styles.features, !isCompact && styles.spaciousFeatures]}>
         <FeatureList features={isInPreview ? [...FEATURES, PREVIEW_FEATURE] : FEATURES} />
       </View>
       <SafetyDisclaimer />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Avatar, Button, Card, ListRow } from '../ui';
+import { Avatar, Button, Card, ListRow, useIsLargeText } from '../ui';
 
 interface ProfileCardProps {
   isSignedIn: boolean;
@@ -17,7 +17,10 @@ export function ProfileCard({
   onEditName,
   onSignIn,
 }: ProfileCardProps): ReactElement {
-  const avatar = <Avatar name={isSignedIn ? displayName : null} tone="self" size={56} />;
+  const isLargeText = useIsLargeText();
+  const avatar = !isLargeText && (
+    <Avatar name={isSignedIn ? displayName : null} tone="self" size={56} />
+  );
   if (isSignedIn) {
     return (
       <Card>

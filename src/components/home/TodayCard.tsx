@@ -27,7 +27,7 @@ const WALKING_STEPS_PER_MINUTE = 100;
 const MAX_ESTIMATE_MINUTES = 90;
 const RING_SIZE_LIMITS = { min: 192, max: 272 };
 /** The height of everything on Home except the rings, the tab bar included. */
-const RESERVED_HEIGHTS = { paired: 535, unpaired: 465 };
+const RESERVED_HEIGHTS = { paired: 535, unpaired: 502 };
 
 /** Returns the largest ring size at which Home fits the screen without scrolling. */
 function useRingSize(isPaired: boolean): number {

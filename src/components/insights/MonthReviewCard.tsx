@@ -30,6 +30,7 @@ interface ReviewFiguresProps {
 function ReviewFigures({ review, partnerName }: ReviewFiguresProps): ReactElement {
   const { colors } = useTheme();
   const { totalSteps, sharedGoalDates, bestDay } = review;
+  if (!bestDay) return <Text>{`Your steps with ${partnerName} add up here.`}</Text>;
   return (
     <>
       <View accessible>
@@ -38,19 +39,17 @@ function ReviewFigures({ review, partnerName }: ReviewFiguresProps): ReactElemen
         </Text>
         <Text variant="callout">{`steps together with ${partnerName}`}</Text>
       </View>
-      {bestDay && (
-        <View style={[styles.stats, { backgroundColor: colors.surface }]}>
-          <StatRow
-            stats={[
-              { label: 'both goals met', value: formatCount(sharedGoalDates.length, 'day') },
-              {
-                label: `best day, ${formatDate(bestDay.date, 'short')}`,
-                value: formatNumber(bestDay.steps),
-              },
-            ]}
-          />
-        </View>
-      )}
+      <View style={[styles.stats, { backgroundColor: colors.surface }]}>
+        <StatRow
+          stats={[
+            { label: 'both goals met', value: formatCount(sharedGoalDates.length, 'day') },
+            {
+              label: `best day, ${formatDate(bestDay.date, 'short')}`,
+              value: formatNumber(bestDay.steps),
+            },
+          ]}
+        />
+      </View>
     </>
   );
 }

@@ -9,7 +9,7 @@ interface PairingSuccessProps {
   displayName: string | null;
   partnerName: string;
   onDone: () => void;
-  onEnterCode: () => void;
+  onEnterCode?: () => void;
 }
 
 export function PairingSuccess({
@@ -26,13 +26,15 @@ export function PairingSuccess({
       footer={
         <>
           <Button label="Done" onPress={onDone} />
-          <Button
-            label="Enter another code"
-            variant="plain"
-            tone="neutral"
-            size="small"
-            onPress={onEnterCode}
-          />
+          {onEnterCode && (
+            <Button
+              label="Enter another code"
+              variant="plain"
+              tone="neutral"
+              size="small"
+              onPress={onEnterCode}
+            />
+          )}
         </>
       }
     >

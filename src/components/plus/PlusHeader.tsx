@@ -1,10 +1,9 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Entitlement } from '../../domain/entitlement';
-import { formatCount } from '../../domain/formatNumbers';
 import { spacing, useTheme } from '../../theme';
 import { Badge, RingIllustration, Text } from '../ui';
+import { formatDaysLeft } from './labels';
 
 interface PlusHeaderProps {
   entitlement: Entitlement | null;
@@ -30,8 +29,7 @@ function getBadgeProps(
     case 'partner':
       return { label: 'Unlocked by partner', icon: 'heart', tone: 'partner' };
     case 'preview': {
-      const dayCount = Math.ceil((entitlement.expiresAt - currentTime) / millisecondsInDay);
-      const label = `${formatCount(dayCount, 'day')} left in your free preview`;
+      const label = `${formatDaysLeft(entitlement.expiresAt - currentTime)} in your free preview`;
       return { label, icon: 'sparkles', tone: 'plus' };
     }
     default:

@@ -7,6 +7,8 @@ import type { HapticEffect } from '../ui/haptics';
 
 interface StrideControlsProps {
   isPaused: boolean;
+  /** The partner whom Arrive notifies, or null while the stride is not shared. */
+  recipientName: string | null;
   onPause: () => void;
   onResume: () => void;
   onFinish: (outcome: StrideOutcome) => void;
@@ -45,47 +47,57 @@ function Control({ label, icon, hint, haptic, palette, onPress }: ControlProps):
 
 export function StrideControls({
   isPaused,
+  recipientName,
   onPause,
   onResume,
   onFinish,
 }: StrideControlsProps): ReactElement {
   const { colors, tones } = useTheme();
+  const isCompact = useIsCompact();
   const neutralPalette = { text: colors.text, tint: colors.surfaceAlt };
   return (
-    <Row gap="sm">
-      <Control
-        label={isPaused ? 'Resume' : 'Pause'}
-        icon={isPaused ? 'play' : 'pause'}
-        hint={isPaused ? 'Continues the walk' : 'Holds your time, steps and location'}
-        haptic="medium"
-        palette={isPaused ? tones.paused : neutralPalette}
-        onPress={isPaused ? onResume : onPause}
-      />
-      <Control
-        label="Stop"
-        icon="stop"
-        hint="Finishes the walk and returns to Home"
-        haptic="medium"
-        palette={neutralPalette}
-        onPress={() => onFinish('stopped')}
-      />
-      <Control
-        label="Arrive"
-        icon="flag"
-        hint="Finishes the walk and, if it is shared, tells your partner that you arrived"
-        haptic="success"
-        palette={tones.arrived}
-        onPress={() => onFinish('arrived')}
-      />
-      <Control
-        label="End"
-        icon="checkmark"
-        hint="Finishes the walk and shows its summary"
-        haptic="success"
-        palette={{ text: colors.onPrimary, tint: colors.primary }}
-        onPress={() => onFinish('ended')}
-      />
-    </Row>
+    <>
+      <Row gap="sm">
+        <Control
+          label={isPaused ? 'Resume' : 'Pause'}
+          icon={isPaused ? 'play' : 'pause'}
+          hint={isPaused ? 'Continues the walk' : 'Holds your time, steps and location'}
+          haptic="medium"
+          palette={isPaused ? tones.paused : neutralPalette}
+          onPress={isPaused ? onResume : onPause}
+        />
+        <Control
+          label="Stop"
+          icon="stop"
+          hint="Finishes the walk and returns to Home"
+          haptic="medium"
+          palette={neutralPalette}
+          onPress={() => onFinish('stopped')}
+        />
+        <Control
+          label="Arrive"
+          icon="flag"
+          hint="Finishes the walk and, if it is shared, tells your partner that you arrived"
+          haptic="success"
+          palette={tones.arrived}
+          onPress={() => onFinish('arrived')}
+        />
+        <Control
+          label="End"
+          icon="checkmark"
+          hint="Finishes the walk and shows its summary"
+          haptic="success"
+          palette={{ text: colors.onPrimary, tint: colors.primary }}
+          onPress={() => onFinish('ended')}
+        />
+      </Row>
+      {!isCompact && (
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+          {recipientName !== null && `Arrive tells ${recipientName}. `}End shows a summary, Stop
+          doesn’t.
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ToneName } from '../../theme';
@@ -13,7 +13,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonAction;
-  children?: ReactNode;
+  secondaryAction?: ButtonAction;
 }
 
 export function EmptyState({
@@ -22,7 +22,7 @@ export function EmptyState({
   title,
   message,
   action,
-  children,
+  secondaryAction,
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
@@ -36,7 +36,7 @@ export function EmptyState({
         </Text>
       </View>
       {action && <Button {...action} style={styles.action} />}
-      {children}
+      {secondaryAction && <Button {...secondaryAction} variant="plain" tone="neutral" />}
     </View>
   );
 }

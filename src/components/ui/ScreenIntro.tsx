@@ -7,6 +7,7 @@ import { RingIllustration } from './RingIllustration';
 import { Text } from './Text';
 import { useIsCompact } from './useIsCompact';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ScreenIntroProps {
   icon?: IconName;
@@ -26,18 +27,20 @@ export function ScreenIntro({
   children,
 }: ScreenIntroProps): ReactElement {
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
+  const isCondensed = isCompact || isLargeText;
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.intro}>
-      {icon && !isCompact && !isKeyboardVisible && (
+      {icon && !isCondensed && !isKeyboardVisible && (
         <View style={styles.illustration}>
           <RingIllustration icon={icon} size={ILLUSTRATION_SIZES[iconSize]} />
         </View>
       )}
-      <Text role="heading" variant={isCompact ? 'stat' : 'title'} align="center">
+      <Text role="heading" variant={isCondensed ? 'stat' : 'title'} align="center">
         {title}
       </Text>
-      {!(isCompact && isKeyboardVisible) && (
+      {!(isCondensed && isKeyboardVisible) && (
         <Text color="textSecondary" align="center">
           {children}
         </Text>

@@ -20,7 +20,7 @@ export function ScrollEdge({ side }: { side: 'top' | 'bottom' }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  edge: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  top: { top: 0, height: spacing.sm },
-  bottom: { bottom: 0, height: spacing.lg },
+  edge: { position: 'absolute', left: 0, right: 0, height: spacing.sm, pointerEvents: 'none' },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
 });

@@ -22,7 +22,7 @@ interface ToastMessageProps {
 
 function ToastMessage({ icon, children }: ToastMessageProps): ReactElement {
   const { colors, shadows } = useTheme();
-  const width = useWindowDimensions().width - 2 * spacing.md;
+  const width = useWindowDimensions().width - 2 * spacing.lg;
   return (
     <Row style={[styles.toast, { width, backgroundColor: colors.text, boxShadow: shadows.raised }]}>
       <Icon name={icon} color={colors.background} />
