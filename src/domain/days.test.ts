@@ -141,13 +141,18 @@ describe('canReplaceCount', () => {
 
   it.each([
     ['refuses an unknown count', { steps: null }, false],
-    ['refuses a count of 0 from the same writer', { steps: 0 }, false],
     ['accepts a lower count from the same writer', { steps: 7_000 }, true],
     ['refuses a lower count from another source', { steps: 7_000, source: 'pedometer' }, false],
     ['refuses a lower count from another installation', { steps: 1, installationId: 'new' }, false],
     ['accepts a higher count from another source', { steps: 8_001, source: 'pedometer' }, true],
   ])('%s', (_name, candidate, expected) => {
     expect(canReplaceCount(day, { ...day, ...candidate })).toBe(expected);
+  });
+
+  it.each([0, 3_000])('refuses a lower count of %i from the same pedometer', (steps) => {
+    const pedometerDay = { ...day, source: 'pedometer' };
+
+    expect(canReplaceCount(pedometerDay, { ...pedometerDay, steps })).toBe(false);
   });
 });
 

@@ -116,8 +116,8 @@ export function isSameWriter(first: CountWriter, second: CountWriter): boolean {
 }
 
 /**
- * An unknown count replaces nothing, and only the writer of the stored count may lower it. It may
- * not lower it to 0, which is how the iOS pedometer reports a range without data.
+ * An unknown count replaces nothing, and only the writer of the stored count may lower it. A
+ * pedometer may not, because its count falls only when the system has lost part of its recording.
  */
 export function canReplaceCount(
   day: DayRecord,
@@ -125,7 +125,7 @@ export function canReplaceCount(
 ): boolean {
   if (candidate.steps === null || candidate.steps === day.steps) return false;
   if (day.steps === null || candidate.steps > day.steps) return true;
-  return candidate.steps > 0 && isSameWriter(day, candidate);
+  return candidate.source === 'health' && isSameWriter(day, candidate);
 }
 
 /** After travel, a day ends at midnight in another zone, or at a later date's midnight. */
