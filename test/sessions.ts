@@ -24,7 +24,6 @@ export const ACCOUNT: ApiSchemas['Account'] = {
     plus: true,
     goalProgress: true,
   },
-  createdAt: '2026-01-01T00:00:00Z',
 };
 
 export const ACTIVE_PAIRING: ApiSchemas['Pairing'] = {
@@ -35,7 +34,6 @@ export const ACTIVE_PAIRING: ApiSchemas['Pairing'] = {
   partnerName: 'Jonah',
   isConfirmedBySelf: true,
   isConfirmedByPartner: true,
-  activatedAt: '2027-01-01T12:00:00Z',
 };
 
 export const PARTNER_VIEW: ApiSchemas['Partner'] = {
