@@ -1,3 +1,4 @@
+import type { ClientBase } from 'pg';
 import { createUnauthorizedError } from '../auth/authentication.js';
 import { defineQuery, getOnlyRow, type Database } from '../database/query.js';
 import type { Account, AccountUpdate, NotificationPreferences } from './schemas.js';
@@ -122,6 +123,22 @@ export async function lockRequester(
   const lockedIds = await lockUsers(database, [userId, otherUserId]);
   if (!lockedIds.includes(userId)) {
     throw createUnauthorizedError();
+  }
+}
+
+/** Locks the requesting user and a second user, whose id may change until the locks are held. */
+export async function lockUserPair(
+  client: ClientBase,
+  userId: string,
+  findOtherUserId: () => Promise<string | undefined>,
+): Promise<void> {
+  const otherUserId = await findOtherUserId();
+  await client.query('SAVEPOINT before_user_locks');
+  await lockRequester(client, userId, otherUserId);
+  if ((await findOtherUserId()) !== otherUserId) {
+    // Releases the locks, because adding one would violate the id order.
+    await client.query('ROLLBACK TO SAVEPOINT before_user_locks');
+    await lockUserPair(client, userId, findOtherUserId);
   }
 }
 

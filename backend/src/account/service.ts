@@ -10,7 +10,7 @@ import {
 } from '../pairings/lifecycle.js';
 import { findMembership, listOpenPairings } from '../pairings/queries.js';
 import { emitPartnerEvents } from '../partner/events.js';
-import { deleteAccountRows, getAccount, lockRequester, updateAccount } from './queries.js';
+import { deleteAccountRows, getAccount, lockUserPair, updateAccount } from './queries.js';
 import type { Account, AccountUpdate } from './schemas.js';
 
 export async function applyAccountUpdate(
@@ -36,8 +36,11 @@ export async function deleteAccount(context: AppContext, userId: string): Promis
     // A sign-in locks its code before the user, so the same order here prevents a deadlock.
     const { email, phoneNumber } = await getAccount(client, userId);
     await deleteSignInCode(client, email ?? phoneNumber ?? '');
-    await lockRequester(client, userId, (await findMembership(client, userId))?.partnerId);
-    // The pairing may have changed while the locks were awaited.
+    await lockUserPair(
+      client,
+      userId,
+      async () => (await findMembership(client, userId))?.partnerId,
+    );
     const membership = await findMembership(client, userId);
     if (membership) {
       await deactivatePairing(context, client, membership.pairingId, [

@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import type { PoolClient } from 'pg';
-import { lockRequester } from '../account/queries.js';
+import { lockUserPair } from '../account/queries.js';
 import type { AppContext } from '../AppContext.js';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/ApiError.js';
@@ -45,8 +45,10 @@ async function lockOwnPairing(
   pairingId: string,
   userId: string,
 ): Promise<Pairing> {
-  const pairing = await getOwnPairing(client, pairingId, userId);
-  await lockRequester(client, userId, getOtherUser(pairing, userId)?.id);
+  await lockUserPair(client, userId, async () => {
+    const pairing = await getOwnPairing(client, pairingId, userId);
+    return getOtherUser(pairing, userId)?.id;
+  });
   await lockPairing(client, pairingId);
   return getOwnPairing(client, pairingId, userId);
 }

@@ -13,7 +13,12 @@ import { lockTable, waitForBlockedQueries } from '../support/locks.js';
 import { requestEmailCode, signIn, verifyEmailCode } from '../support/signIn.js';
 import { connectSocket } from '../support/socket.js';
 import { createDay, createDays, listDays, START_DATE, uploadDays } from '../support/steps.js';
-import { createPairedUsers, createPendingPairing, createUser } from '../support/users.js';
+import {
+  confirmPairing,
+  createPairedUsers,
+  createPendingPairing,
+  createUser,
+} from '../support/users.js';
 import { START_TIME, useTestServer } from '../support/useTestServer.js';
 
 const PUSH_TOKEN = 'walker-device';
@@ -25,6 +30,13 @@ const server = useTestServer(() => ({
 
 function deleteAccount(user) {
   return user.client.delete('/account').expect(204);
+}
+
+/** Resolves once an account deletion has reached the statement that deletes its session. */
+async function waitForSessionDeletion() {
+  const text = `SELECT FROM pg_stat_activity WHERE datname = current_database()
+    AND wait_event_type = 'Lock' AND query LIKE 'DELETE FROM sessions %'`;
+  await expect.poll(async () => (await server.pool.query(text)).rowCount).toBe(1);
 }
 
 /** Returns a couple whose walker has used every feature that stores a row. */
@@ -142,6 +154,27 @@ it('refuses a sign-in code that is entered during the deletion', async () => {
   await Promise.all([releaseLock(), deletion]);
 
   await expectError(verification, 410, 'code_expired');
+});
+
+it('refuses a write by a partner whose pairing was activated during the deletion', async () => {
+  const inviter = await createUser(server);
+  const invitee = await createUser(server);
+  const pairingId = await createPendingPairing(inviter, invitee);
+  await confirmPairing(inviter, pairingId).expect(200);
+  const resumeActivation = await lockTable(server.pool, 'pairing_members');
+  const resumeDeletion = await lockTable(server.pool, 'sessions');
+  const activation = Promise.resolve(confirmPairing(invitee, pairingId).expect(200));
+  await waitForBlockedQueries(server.pool, 1);
+  const deletion = Promise.resolve(deleteAccount(inviter));
+  await waitForBlockedQueries(server.pool, 2);
+  await Promise.all([resumeActivation(), activation]);
+  await waitForSessionDeletion();
+
+  const encouragement = Promise.resolve(sendEncouragement(invitee, pairingId));
+  await waitForBlockedQueries(server.pool, 2);
+  await Promise.all([resumeDeletion(), deletion]);
+
+  await expectError(encouragement, 403, 'not_paired');
 });
 
 it('deletes both accounts when the deletions race with writes by both partners', async () => {
