@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { levels } from 'pino';
 import supertest from 'supertest';
 import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
 import { deleteAllRows } from '../../dev/databases.js';
@@ -33,6 +34,13 @@ function createRecordingSender(messages, result?) {
   };
 }
 
+/** A 500 response does not state its cause. */
+function printServerErrors(logLines) {
+  for (const line of logLines.filter((text) => JSON.parse(text).level >= levels.values.error)) {
+    console.error(line);
+  }
+}
+
 /**
  * Gives the test file its own database, and each test a new app on empty tables.
  * `overrides` replaces dependencies and single settings. As a function, it is called per test.
@@ -65,7 +73,8 @@ export function useTestServer(overrides = {}) {
     server.startPeer = startApp;
   });
 
-  beforeEach(async () => {
+  beforeEach(async ({ onTestFailed }) => {
+    onTestFailed(() => printServerErrors(server.logLines));
     await deleteAllRows(server.pool);
     apps = new Set();
     Object.assign(server, { logLines: [], emails: [], smsMessages: [], pushMessages: [] });
