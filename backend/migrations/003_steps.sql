@@ -15,21 +15,16 @@ CREATE TABLE daily_steps (
   PRIMARY KEY (user_id, date)
 );
 
--- Checkpoints derived from daily_steps: a user's or a pairing's streak at the end of last_date.
+-- Checkpoints derived from daily_steps: the couple streak at the end of last_date.
 -- A calculation resumes from one, so its cost does not depend on the length of the history.
+-- The phone calculates the personal streak from its own copy of the days.
 CREATE TABLE streaks (
-  user_id uuid REFERENCES users ON DELETE CASCADE,
-  pairing_id uuid REFERENCES pairings ON DELETE CASCADE,
-  owner_id uuid GENERATED ALWAYS AS (coalesce(user_id, pairing_id)) STORED,
+  pairing_id uuid NOT NULL REFERENCES pairings ON DELETE CASCADE,
   last_date date NOT NULL,
   current integer NOT NULL,
   best integer NOT NULL,
-  PRIMARY KEY (owner_id, last_date),
-  CHECK (num_nonnulls(user_id, pairing_id) = 1)
+  PRIMARY KEY (pairing_id, last_date)
 );
-
-CREATE INDEX ON streaks (user_id) WHERE user_id IS NOT NULL;
-CREATE INDEX ON streaks (pairing_id) WHERE pairing_id IS NOT NULL;
 
 -- Down Migration
 

@@ -9,14 +9,12 @@ import { pairingRoutes } from './pairings/routes.js';
 import { partnerRoutes } from './partner/routes.js';
 import { pushRoutes } from './push/routes.js';
 import { stepRoutes } from './steps/routes.js';
-import { streakRoutes } from './streaks/routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...stepRoutes,
-  ...streakRoutes,
   ...pairingRoutes,
   ...partnerRoutes,
   ...locationRoutes,

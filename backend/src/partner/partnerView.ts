@@ -2,7 +2,7 @@ import type { AppContext } from '../AppContext.js';
 import { addDaysToDate, formatDate } from '../dates.js';
 import { getPartnerLocation } from '../location/partnerLocation.js';
 import { hasStarted } from '../steps/days.js';
-import { calculateCoupleStreak } from '../streaks/service.js';
+import { calculateCoupleStreak, getCoupleStartDate } from '../streaks/service.js';
 import { findCoupleSnapshot, type CoupleSnapshot } from './queries.js';
 import type { DateRange, PartnerSteps, PartnerView } from './schemas.js';
 
@@ -48,7 +48,7 @@ export async function findPartnerView(
   return {
     pairingId: couple.pairingId,
     displayName: couple.partnerName,
-    startDate: couple.partnerStartDate,
+    startDate: getCoupleStartDate(couple),
     steps: couple.isPartnerSharingSteps ? getPartnerSteps(couple, now) : null,
     coupleStreak: isStreakVisible ? calculateCoupleStreak(couple, now) : null,
     location: await getPartnerLocation(context, viewerId),

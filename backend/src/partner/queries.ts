@@ -53,7 +53,7 @@ const selectCoupleSnapshot = defineQuery<CoupleSnapshot>(
    FROM ${COUPLE_TABLES}
    LEFT JOIN LATERAL (
      SELECT last_date AS "lastDate", current, best FROM streaks
-     WHERE owner_id = own.pairing_id ORDER BY last_date DESC LIMIT 1
+     WHERE pairing_id = own.pairing_id ORDER BY last_date DESC LIMIT 1
    ) AS checkpoint ON true
    WHERE own.user_id = $1`,
 );

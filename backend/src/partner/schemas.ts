@@ -26,7 +26,7 @@ export const partnerSchema = z
   .object({
     pairingId: idSchema,
     displayName: z.string(),
-    startDate: dateSchema.meta({ description: 'The first date whose steps are shared.' }),
+    startDate: dateSchema.meta({ description: 'The first date that counts for the couple.' }),
     steps: visibleStepsSchema,
     coupleStreak: z
       .union([streakSchema, z.null()])

@@ -71,10 +71,10 @@ export function listDaysFrom(
   return selectDayPage(database, [userId, from, limit]);
 }
 
-/** Returns the days of one or two users that follow `date`, sorted by date. */
+/** Returns the days of two users that follow `date`, sorted by date. */
 export async function listProgressAfter(
   database: Database,
-  [firstUserId, secondUserId]: string[],
+  [firstUserId, secondUserId]: [string, string],
   date: string,
 ): Promise<StoredProgress[]> {
   return getOnlyRow(await selectProgress(database, [firstUserId, secondUserId, date])).days;

@@ -9,7 +9,7 @@ import { MIN_DATE } from '../http/schemas.js';
 import { lockPairing } from '../pairings/queries.js';
 import { emitPartnerEvents } from '../partner/events.js';
 import { findCouple, markGoalNotified, type Couple } from '../partner/queries.js';
-import { getCoupleOwner, getPersonalOwner, updateCheckpoints } from '../streaks/service.js';
+import { updateCheckpoints } from '../streaks/service.js';
 import { hasEnded, hasStarted, isGoalMet, mergeDay } from './days.js';
 import { listDaysByDate, listDaysFrom, saveDays } from './queries.js';
 import type { DayRecord, HistoryPage, HistoryQuery, UploadResult } from './schemas.js';
@@ -71,8 +71,6 @@ export async function uploadDays(
       return null;
     }
     await saveDays(client, userId, changedDays, now);
-    const firstChangedDate = changedDays.map((day) => day.date).reduce(getEarlierDate);
-    await updateCheckpoints(client, getPersonalOwner(userId), firstChangedDate, now);
 
     const couple = await findCouple(client, userId);
     if (!couple) {
@@ -80,7 +78,8 @@ export async function uploadDays(
     }
     // Without this lock, concurrent uploads by both partners would each miss the other's days.
     await lockPairing(client, couple.pairingId);
-    await updateCheckpoints(client, getCoupleOwner(couple), firstChangedDate, now);
+    const firstChangedDate = changedDays.map((day) => day.date).reduce(getEarlierDate);
+    await updateCheckpoints(client, couple, firstChangedDate, now);
     // Even an unchanged view would tell the partner when hidden steps were taken.
     if (!couple.isUserSharingSteps) {
       return null;

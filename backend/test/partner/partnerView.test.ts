@@ -81,19 +81,6 @@ describe('shared steps', () => {
     expect(listDates((await requestPartnerHistory(partner)).body)).toEqual([START_DATE]);
   });
 
-  it("starts sharing at each user's own local date", async () => {
-    server.clock.setDate('2026-03-10T20:00:00Z');
-    const tokyoUser = await createUser(server);
-    const losAngelesUser = await createUser(server);
-    const pairingId = await createPendingPairing(tokyoUser, losAngelesUser);
-
-    await confirmPairing(tokyoUser, pairingId, 9 * 60).expect(200);
-    await confirmPairing(losAngelesUser, pairingId, -7 * 60).expect(200);
-
-    expect((await getPartnerView(losAngelesUser)).startDate).toBe('2026-03-11');
-    expect((await getPartnerView(tokyoUser)).startDate).toBe('2026-03-10');
-  });
-
   it('limits the view to 8 days and serves older days by range', async () => {
     const { walker, partner } = await createPairedUsers(server);
     server.clock.setDate('2026-04-08T12:00:00Z');
@@ -120,6 +107,36 @@ describe('shared steps', () => {
     await walker.client.delete(`/pairings/${pairingId}`).expect(204);
 
     await expectError(requestPartnerHistory(partner), 403, 'not_paired');
+  });
+});
+
+describe('a pairing that starts on different local dates', () => {
+  /** It is 11 March in Tokyo and 10 March in Los Angeles. */
+  async function createCoupleInTwoZones() {
+    server.clock.setDate('2026-03-11T02:00:00Z');
+    const tokyoUser = await createUser(server);
+    const losAngelesUser = await createUser(server);
+    const pairingId = await createPendingPairing(tokyoUser, losAngelesUser);
+    await confirmPairing(tokyoUser, pairingId, 9 * 60).expect(200);
+    await confirmPairing(losAngelesUser, pairingId, -7 * 60).expect(200);
+    return { tokyoUser, losAngelesUser };
+  }
+
+  it("shares each user's days from their own local date", async () => {
+    const { tokyoUser, losAngelesUser } = await createCoupleInTwoZones();
+
+    await uploadDays(tokyoUser, createDays('2026-03-10', [100, 200]));
+    await uploadDays(losAngelesUser, createDays('2026-03-09', [100, 200]));
+
+    expect(listDates(await getPartnerView(losAngelesUser))).toEqual(['2026-03-11']);
+    expect(listDates(await getPartnerView(tokyoUser))).toEqual(['2026-03-10']);
+  });
+
+  it('gives both users the later date as startDate', async () => {
+    const { tokyoUser, losAngelesUser } = await createCoupleInTwoZones();
+
+    expect((await getPartnerView(losAngelesUser)).startDate).toBe('2026-03-11');
+    expect((await getPartnerView(tokyoUser)).startDate).toBe('2026-03-11');
   });
 });
 

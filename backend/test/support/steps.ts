@@ -40,11 +40,6 @@ export async function listDays(user) {
   return response.body.days;
 }
 
-export async function getPersonalStreak(user) {
-  const response = await user.client.get('/streak').expect(200);
-  return response.body;
-}
-
 export async function getPartnerView(viewer) {
   const response = await viewer.client.get('/partner').expect(200);
   return response.body;
