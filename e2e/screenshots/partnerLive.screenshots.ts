@@ -74,6 +74,10 @@ test('Partner Live during continuous sharing', async ({ environment }) => {
   await maya.setOnline(false);
   await environment.advanceClock(4 * MINUTE_MS);
   await captureState(maya, 'Precise', 'offline');
+
+  await maya.restartApp();
+  await openPartnerLive(maya);
+  await captureState(maya, 'Not known yet', 'unknown');
 });
 
 test('Partner Live on a small phone', async ({ environment }) => {

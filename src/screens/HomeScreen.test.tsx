@@ -168,3 +168,14 @@ it('opens Sign In for a returning user on a new phone', async () => {
 
   expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
 });
+
+it('shows the partner’s location as unknown after an offline restart', async () => {
+  const app = await createOnboardedApp();
+  await signIn(app);
+  await pairWithPartner(app);
+  app.services.network.setConnected(false);
+
+  await renderScreen(await app.restartApp(), 'Tabs');
+
+  expect(screen.getByText('Not known yet')).toBeVisible();
+});

@@ -20,6 +20,7 @@ import { useLocationNotices } from '../hooks/useLocationNotices';
 import { useNotificationOffer } from '../hooks/useNotificationOffer';
 import { usePairingOutcomeNotice } from '../hooks/usePairingOutcomeNotice';
 import { usePairingPrompt } from '../hooks/usePairingPrompt';
+import { usePartnerLocation } from '../hooks/usePartnerLocation';
 import { useRefreshProgress } from '../hooks/useRefreshProgress';
 import { useSharingSummary } from '../hooks/useSharingSummary';
 import type { TabScreenProps } from '../navigation/types';
@@ -32,7 +33,6 @@ import {
 import { selectEntitlement, selectHasPlus } from '../store/entitlement/selectors';
 import { selectPartner, selectPartnerToday } from '../store/partner/selectors';
 import type { Partner } from '../store/partner/slice';
-import { selectPartnerLocation } from '../store/partnerLocation/selectors';
 import { selectProfile } from '../store/profile/selectors';
 import { openStepSettings } from '../store/profile/thunks';
 import { selectIsSignedIn } from '../store/session/selectors';
@@ -119,7 +119,7 @@ function PartnerSection({ partner }: { partner: Partner }): ReactElement {
   const navigation = useNavigation();
   const currentTime = useAppSelector(selectCurrentTime);
   const today = useAppSelector(selectPartnerToday);
-  const location = useAppSelector(selectPartnerLocation);
+  const location = usePartnerLocation();
   const encouragementSender = useEncouragementSender(partner.displayName);
 
   return (

@@ -4,6 +4,7 @@ import {
   describeLocationAge,
   describePartnerLocation,
 } from '../components/location/describePartnerLocation';
+import type { DisplayedLocationState } from '../components/location/displayedLocation';
 import { FittedMap } from '../components/location/FittedMap';
 import { LOCATION_BADGES } from '../components/location/LocationBadge';
 import { MapButton } from '../components/location/MapButton';
@@ -12,14 +13,13 @@ import { createPartnerOverlays } from '../components/location/mapOverlays';
 import { MapPlaceholder } from '../components/location/MapPlaceholder';
 import { PartnerLocationHeader } from '../components/location/PartnerLocationHeader';
 import { EmptyState, Notice, RingIllustration, Screen, Text } from '../components/ui';
-import type { PartnerLocationState } from '../domain/partnerLocation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useEncouragementSender } from '../hooks/useEncouragementSender';
+import { usePartnerLocation } from '../hooks/usePartnerLocation';
 import { usePartnerName } from '../hooks/usePartnerName';
 import type { RootScreenProps } from '../navigation/types';
 import { selectCurrentTime } from '../store/clock/slice';
 import { selectIsOffline } from '../store/connection/selectors';
-import { selectPartnerLocation } from '../store/partnerLocation/selectors';
 import { selectProfile } from '../store/profile/selectors';
 import { useTheme } from '../theme';
 
@@ -28,7 +28,7 @@ interface PartnerLocationViewProps {
   onBack: () => void;
 }
 
-const PLACEHOLDER_CAPTIONS: Partial<Record<PartnerLocationState, string>> = {
+const PLACEHOLDER_CAPTIONS: Partial<Record<DisplayedLocationState, string>> = {
   unavailable: 'The map returns when it has one again.',
   arrived: 'No location was sent with it.',
 };
@@ -40,7 +40,7 @@ function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactE
   const mapInsets = useMapInsets();
   const theme = useTheme();
   const encouragementSender = useEncouragementSender(name);
-  const location = useAppSelector(selectPartnerLocation);
+  const location = usePartnerLocation();
   const currentTime = useAppSelector(selectCurrentTime);
   const isViewerOffline = useAppSelector(selectIsOffline);
   const { units } = useAppSelector(selectProfile);

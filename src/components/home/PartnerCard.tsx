@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { calculateProgress, isGoalMet, type DayProgress } from '../../domain/days';
 import { formatNumber, formatPercent } from '../../domain/formatNumbers';
 import { formatAge } from '../../domain/formatTimes';
-import type { PartnerLocation } from '../../domain/partnerLocation';
 import type { Streak } from '../../domain/streaks';
 import { spacing } from '../../theme';
+import type { DisplayedLocation } from '../location/displayedLocation';
 import { LocationBadge } from '../location/LocationBadge';
 import { Avatar, Card, Divider, Icon, Row, StatValue, Text, Touchable } from '../ui';
 
@@ -17,7 +17,7 @@ interface PartnerCardProps {
   stepsAgeMs: number | null;
   /** Null while either person hides steps. */
   coupleStreak: Streak | null;
-  location: PartnerLocation;
+  location: DisplayedLocation;
   encourageButton: ReactNode;
   onOpenLocation: () => void;
 }
@@ -34,7 +34,7 @@ function describeCoupleStreak(streak: Streak | null): string {
     : 'Start a streak';
 }
 
-function getLocationLinkLabel({ point, mode, state }: PartnerLocation): string {
+function getLocationLinkLabel({ point, mode, state }: DisplayedLocation): string {
   if (!point) return 'Location';
   return mode === 'stride' && state !== 'arrived' ? 'See their walk' : 'See location';
 }

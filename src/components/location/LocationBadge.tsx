@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import type { PartnerLocationState } from '../../domain/partnerLocation';
 import type { ToneName } from '../../theme';
 import { Badge, type IconName } from '../ui';
+import type { DisplayedLocationState } from './displayedLocation';
 
 interface LocationBadgeProps {
-  state: PartnerLocationState;
+  state: DisplayedLocationState;
 }
 
 export const LOCATION_BADGES: Record<
-  PartnerLocationState,
+  DisplayedLocationState,
   { label: string; icon: IconName; tone: ToneName }
 > = {
+  unknown: { label: 'Not known yet', icon: 'ellipsis-horizontal', tone: 'neutral' },
   notSharing: { label: 'Not sharing', icon: 'shield-outline', tone: 'neutral' },
   approximate: { label: 'Approximate', icon: 'radio-outline', tone: 'approximate' },
   precise: { label: 'Precise', icon: 'navigate', tone: 'precise' },

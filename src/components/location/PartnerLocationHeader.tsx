@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PartnerLocationState } from '../../domain/partnerLocation';
 import { Avatar, Row, Text, useAnnouncement, useIsCompact, useIsLargeText } from '../ui';
+import type { DisplayedLocationState } from './displayedLocation';
 import { LOCATION_BADGES, LocationBadge } from './LocationBadge';
 
 interface PartnerLocationHeaderProps {
   name: string;
   title: string;
   subtitle: string | null;
-  state: PartnerLocationState;
+  state: DisplayedLocationState;
 }
 
 export function PartnerLocationHeader({

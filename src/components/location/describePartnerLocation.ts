@@ -1,7 +1,7 @@
 import type { Units } from '../../domain/formatNumbers';
 import { formatAge, formatDuration, formatTime } from '../../domain/formatTimes';
-import type { PartnerLocation } from '../../domain/partnerLocation';
 import { AREA_SIZE_LABELS } from '../sharing/sharingLevels';
+import type { DisplayedLocation } from './displayedLocation';
 
 interface PartnerLocationContext {
   name: string;
@@ -18,14 +18,14 @@ export interface PartnerLocationText {
 
 /** Returns "Updated 2 min ago", or null when the state has no time. */
 export function describeLocationAge(
-  { updatedAt }: PartnerLocation,
+  { updatedAt }: DisplayedLocation,
   currentTime: number,
 ): string | null {
   return updatedAt === null ? null : `Updated ${formatAge(currentTime - updatedAt)}`;
 }
 
 export function describePartnerLocation(
-  { state, mode, point, updatedAt }: PartnerLocation,
+  { state, mode, point, updatedAt }: DisplayedLocation,
   { name, units, currentTime, isViewerOffline }: PartnerLocationContext,
 ): PartnerLocationText {
   const isStride = mode === 'stride';
@@ -66,6 +66,13 @@ export function describePartnerLocation(
       return { title: name, message: 'Location sharing was turned off' };
     case 'ended':
       return { title: name, message: 'The walk has ended' };
+    case 'unknown':
+      return {
+        title: name,
+        message: isViewerOffline
+          ? 'Can’t check while you’re offline'
+          : 'Checking for a shared location…',
+      };
     case 'notSharing':
       return {
         title: name,
