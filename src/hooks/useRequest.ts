@@ -7,7 +7,7 @@ import type { AppThunk } from '../store/types';
 import { describeError } from './describeError';
 import { useAppDispatch } from './useAppStore';
 
-export interface RequestState {
+interface RequestState {
   isPending: boolean;
   errorMessage: string | undefined;
   /** Dispatches `thunk` unless one is pending, and resolves to whether it succeeded. */

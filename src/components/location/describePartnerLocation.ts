@@ -10,7 +10,7 @@ interface PartnerLocationContext {
   isViewerOffline: boolean;
 }
 
-export interface PartnerLocationText {
+interface PartnerLocationText {
   title: string;
   /** A sentence under the map, or the heading that replaces the map. */
   message: string;

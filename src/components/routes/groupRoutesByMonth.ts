@@ -10,7 +10,7 @@ export interface MonthItem {
   isComplete: boolean;
 }
 
-export type RouteListItem = MonthItem | { type: 'route'; route: RouteSummary };
+type RouteListItem = MonthItem | { type: 'route'; route: RouteSummary };
 
 /** Inserts a header before each month of `routes`, which must be sorted by start time. */
 export function groupRoutesByMonth(

@@ -4,7 +4,7 @@ import type { ToneName } from '../../theme';
 import { LOCATION_BADGES } from '../location/LocationBadge';
 import type { IconName } from '../ui';
 
-export interface LevelAppearance {
+interface LevelAppearance {
   label: string;
   icon: IconName;
   tone: ToneName;

@@ -2,7 +2,7 @@ import type { TextInputProps } from 'react-native';
 
 import type { IconName } from '../ui';
 
-export type SignInMethod = 'email' | 'phone';
+type SignInMethod = 'email' | 'phone';
 
 export interface SignInTarget {
   method: SignInMethod;

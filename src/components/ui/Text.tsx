@@ -4,7 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import type { FontWeight, TextVariant, ToneName } from '../../theme';
 import { fontFamilies, typography, useTheme } from '../../theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: 'text' | 'textSecondary' | 'onPrimary';
   /** Takes precedence over `color`. */
