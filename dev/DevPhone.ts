@@ -11,6 +11,8 @@ export interface DevSettings {
   /** The name of a seeded user, such as `maya`, signs that user in on first launch. */
   phoneId: string;
   isPanelHidden: boolean;
+  /** Without any sample, the app assumes that the step permission was refused. */
+  hasInitialStepSample: boolean;
 }
 
 /** A running app on fake services. */

@@ -1,12 +1,12 @@
+import { DEFAULT_GOALS } from '../src/domain/goals';
 import { updateCurrentTime } from '../src/store/clock/thunks';
 import type { AppRuntime } from '../src/store/createAppRuntime';
-import { startPreview } from '../src/store/entitlement/thunks';
+import { loadEntitlements, startPreview } from '../src/store/entitlement/thunks';
 import { appBackgrounded, appForegrounded } from '../src/store/events';
 import { syncInBackground } from '../src/store/lifecycle';
 import { chooseStepSource, saveGoals } from '../src/store/profile/thunks';
 import { completeSignIn } from '../src/store/session/thunks';
 import { selectRecentDays } from '../src/store/steps/selectors';
-import { DEFAULT_GOALS } from '../src/domain/goals';
 import type { DevApi } from './devApi';
 import type { FakeServices } from './fakes/createFakeServices';
 
@@ -19,7 +19,12 @@ export interface DevControls {
   /** Advances this phone's clock only. */
   advanceClock(durationMs: number): Promise<void>;
   completeOnboarding(): Promise<void>;
+  /** Delivers the backend's waiting push messages, unless the phone is offline. */
+  deliverPushMessages(): Promise<void>;
+  /** Resolves once the store's current state is in storage. */
+  flushStorage(): Promise<void>;
   setForeground(isForeground: boolean): void;
+  /** Resolves once the backend has the preview's start, so that its clock can be advanced. */
   signIn(email: string, displayName?: string): Promise<void>;
   syncInBackground(): Promise<void>;
 }
@@ -30,7 +35,7 @@ export function createDevControls(
   devApi: DevApi,
 ): DevControls {
   const { dispatch, getState } = runtime.store;
-  const { clock, location, stepSources } = services;
+  const { clock, location, network, push, stepSources } = services;
 
   function addSteps(steps: number, time = clock.getTime()): void {
     Object.values(stepSources).forEach((source) => source.addSamples([{ time, steps }]));
@@ -54,15 +59,25 @@ export function createDevControls(
       dispatch(updateCurrentTime());
     },
     async completeOnboarding() {
-      await dispatch(startPreview());
+      dispatch(startPreview());
       await dispatch(chooseStepSource('health'));
       await dispatch(saveGoals(DEFAULT_GOALS));
     },
+    async deliverPushMessages() {
+      if (!(await network.isConnected())) return;
+      // The next poll retries when the backend is restarting.
+      const messages = await devApi.drainPushMessages(push.token).catch(() => []);
+      for (const { title, body, data } of messages) {
+        await push.deliverMessage({ kind: data.kind, title, body });
+      }
+    },
+    flushStorage: () => runtime.runTask(() => {}),
     setForeground(isForeground) {
       dispatch(isForeground ? appForegrounded() : appBackgrounded());
     },
     async signIn(email, displayName) {
       await dispatch(completeSignIn(await devApi.createSession(email, displayName)));
+      await dispatch(loadEntitlements());
       await copyTodayToStepSources();
     },
     syncInBackground: () => runtime.runTask(syncInBackground()),

@@ -23,16 +23,8 @@ function getDefaultSettings(): DevSettings {
     apiUrl: `http://${bundlerHost}:${BACKEND_PORT}`,
     phoneId: subdomain ?? 'default',
     isPanelHidden: false,
+    hasInitialStepSample: true,
   };
-}
-
-async function deliverPushMessages({ services, devApi }: DevPhone): Promise<void> {
-  if (!(await services.network.isConnected())) return;
-  // The next poll retries when the backend is restarting.
-  const messages = await devApi.drainPushMessages(services.push.token).catch(() => []);
-  for (const { title, body, data } of messages) {
-    await services.push.deliverMessage({ kind: data.kind, title, body });
-  }
 }
 
 export async function startDevPhone(): Promise<DevPhone> {
@@ -47,12 +39,14 @@ export async function startDevPhone(): Promise<DevPhone> {
 
   const devApi = createDevApi(apiUrl);
   const controls = createDevControls(runtime, services, devApi);
-  if (DEMO_PHONE_IDS.includes(phoneId) && !selectIsOnboarded(runtime.store.getState())) {
+  const isOnboarded = selectIsOnboarded(runtime.store.getState());
+  if (!isOnboarded && settings.hasInitialStepSample) controls.addSteps(0);
+  if (!isOnboarded && DEMO_PHONE_IDS.includes(phoneId)) {
     await controls.completeOnboarding();
     await controls.signIn(`${phoneId}@example.com`);
   }
 
   globalThis.devPhone = { settings, services, runtime, controls, devApi };
-  setInterval(deliverPushMessages, PUSH_POLL_INTERVAL_MS, globalThis.devPhone);
+  setInterval(controls.deliverPushMessages, PUSH_POLL_INTERVAL_MS);
   return globalThis.devPhone;
 }

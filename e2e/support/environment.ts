@@ -30,7 +30,12 @@ export async function createEnvironment({
 
   /** Returns a fresh installation on the Welcome screen. */
   async function createPhone() {
-    const settings = { apiUrl: backend.url, phoneId: randomUUID(), isPanelHidden: true };
+    const settings = {
+      apiUrl: backend.url,
+      phoneId: randomUUID(),
+      isPanelHidden: true,
+      hasInitialStepSample: false,
+    };
     const phone = await openPhone(browser, { previewUrl, settings, clockOffsetMs });
     phones.push(phone);
     return phone;

@@ -47,12 +47,18 @@ export async function openPhone(
     /** Uncaught and reported errors. A test fails unless this is empty when it ends. */
     errors,
     openLink,
-    restartApp: () => openLink(''),
+    async restartApp() {
+      // A test reloads within milliseconds of its last tap, while that tap is still being stored.
+      await page.evaluate(() => devPhone.controls.flushStorage());
+      await openLink('');
+    },
     /** Finds visible text only, because screens below the top one stay mounted. */
     findText: (text: string | RegExp) =>
       page.getByText(text, { exact: true }).filter({ visible: true }),
     findButton: (name: string | RegExp) => page.getByRole('button', { name, exact: true }),
     tapButton: (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click(),
+    tapSheetButton: (name: string) =>
+      page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
     tapTab: (name: string) => page.getByRole('tab', { name }).click(),
     addSteps: (steps: number) => page.evaluate((count) => devPhone.controls.addSteps(count), steps),
     setOnline: (isOnline: boolean) =>
@@ -65,7 +71,11 @@ export async function openPhone(
         query.dispatchEvent(new MediaQueryListEvent('change', { matches: query.matches }));
       });
     },
-    listNotifications: () => page.evaluate(() => devPhone.services.notifications.listDelivered()),
+    listNotifications: () =>
+      page.evaluate(async () => {
+        await devPhone.controls.deliverPushMessages();
+        return devPhone.services.notifications.listDelivered();
+      }),
   };
 }
 
