@@ -1,17 +1,12 @@
-import { DAY_MS, MINUTE_MS, type Environment } from './support/environment';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/phone';
-import { findRouteRows, listRouteKeys, seedRoutes, swipeFirstRoute } from './support/routes';
-import { enableMap, simulateMovement, startStride } from './support/strides';
-
-/** Records a route of about 840 m, and leaves the phone on the Routes tab. */
-async function recordRoute(environment: Environment, phone: Phone) {
-  await startStride(phone);
-  await enableMap(phone);
-  await simulateMovement(environment, phone, 10 * MINUTE_MS);
-  await phone.tapButton('Stop');
-  await phone.tapTab('Routes');
-}
+import { PREVIEW_MS } from './support/plus';
+import {
+  findRouteRows,
+  listRouteKeys,
+  recordRoute,
+  seedRoutes,
+  swipeFirstRoute,
+} from './support/routes';
 
 test.describe('Insights', () => {
   test('with Plus, pages back to an earlier week', async ({ environment }) => {
@@ -36,7 +31,7 @@ test.describe('Insights', () => {
 
   test('without Plus, shows the last 7 days and leads to Plus', async ({ environment }) => {
     const { maya } = await environment.createCouple({ historyDays: 40 });
-    await environment.advanceClock(7 * DAY_MS + MINUTE_MS);
+    await environment.advanceClock(PREVIEW_MS);
 
     await maya.tapTab('Insights');
 
@@ -66,7 +61,7 @@ test.describe('Routes', () => {
     await swipeFirstRoute(phone);
 
     await expect(phone.findText('No routes yet')).toBeVisible();
-    expect(await listRouteKeys(phone)).toEqual([]);
+    await expect.poll(() => listRouteKeys(phone)).toEqual([]);
   });
 
   test('Undo stores a deleted route again', async ({ environment }) => {
@@ -80,7 +75,7 @@ test.describe('Routes', () => {
     await phone.tapButton('Undo');
 
     await expect(findRouteRows(phone)).toHaveCount(2);
-    expect(await listRouteKeys(phone)).toEqual(expectedKeys);
+    await expect.poll(() => listRouteKeys(phone)).toEqual(expectedKeys);
   });
 
   test('scrolling loads routes beyond the first page', async ({ environment }) => {
@@ -101,7 +96,7 @@ test.describe('Routes', () => {
     const phone = await environment.createOnboardedPhone();
     await seedRoutes(phone, 1);
     const expectedKeys = await listRouteKeys(phone);
-    await environment.advanceClock(8 * DAY_MS);
+    await environment.advanceClock(PREVIEW_MS);
 
     await recordRoute(environment, phone);
 
@@ -112,7 +107,7 @@ test.describe('Routes', () => {
   test('without Plus, a stored route exports as GPX', async ({ environment }) => {
     const phone = await environment.createOnboardedPhone();
     await seedRoutes(phone, 1);
-    await environment.advanceClock(8 * DAY_MS);
+    await environment.advanceClock(PREVIEW_MS);
     await phone.tapTab('Routes');
     await findRouteRows(phone).click();
 

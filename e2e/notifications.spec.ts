@@ -1,6 +1,6 @@
 import { enableNotifications, openAccountRow } from './support/account';
-import { DAY_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { PREVIEW_MS } from './support/plus';
 import { findSwitch, startSharedStride } from './support/strides';
 
 test('an encouragement arrives as a push', async ({ environment }) => {
@@ -65,7 +65,7 @@ test('the settings say when the system blocks notifications', async ({ environme
 
 test('the goal progress switch opens Plus after the preview', async ({ environment }) => {
   const phone = await environment.createOnboardedPhone();
-  await environment.advanceClock(8 * DAY_MS);
+  await environment.advanceClock(PREVIEW_MS);
   await openAccountRow(phone, 'Notifications');
 
   await findSwitch(phone, 'Goal progress').click();

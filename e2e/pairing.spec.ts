@@ -1,9 +1,11 @@
 import { openAccountRow } from './support/account';
 import { DAY_MS, MINUTE_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { completeOnboarding } from './support/onboarding';
 import {
   createInvite,
   createUnpairedUsers,
+  endPairing,
   findPartnerCard,
   joinInvite,
   readInviteCode,
@@ -59,9 +61,7 @@ test('keeps an invite link that opens a fresh installation until after onboardin
   const phone = await environment.createPhone();
 
   await phone.openLink('pair?code=K7M2QX');
-  await phone.tapButton('Continue');
-  await phone.tapButton('Continue');
-  await phone.tapButton('Save');
+  await completeOnboarding(phone);
 
   await expect(findField(phone, 'Invite code')).toHaveValue('K7M2QX');
 });
@@ -128,9 +128,7 @@ test('refuses a second pairing while one is active', async ({ environment }) => 
 test('removes the partner from both phones when one ends the pairing', async ({ environment }) => {
   const { maya, jonah } = await environment.createCouple();
 
-  await maya.tapButton(/your steps/);
-  await maya.tapButton(/^End pairing/);
-  await maya.page.getByRole('dialog').getByRole('button', { name: 'End pairing' }).click();
+  await endPairing(maya);
   await expect(jonah.findText('Your pairing has ended')).toBeVisible();
   await maya.restartApp();
 

@@ -1,18 +1,12 @@
 import { DAY_MS, MINUTE_MS, type Environment } from './support/environment';
 import { expect, test } from './support/fixtures';
-import {
-  openPlus,
-  PREVIEW_MS,
-  setPurchaseBehavior,
-  STALLED_PURCHASE_TIMEOUT_MS,
-  subscribeMonthly,
-} from './support/plus';
+import { endPairing } from './support/pairing';
+import { openPlus, PREVIEW_MS, setPurchaseBehavior, subscribeMonthly } from './support/plus';
 import { signInWithEmail } from './support/signIn';
 import {
   chooseLevel,
   findLevelOption,
   openPartnerLive,
-  openSharingSettings,
   startSharedStride,
 } from './support/strides';
 
@@ -55,9 +49,7 @@ test('a partner’s subscription unlocks Precise until the pairing ends', async 
   await startSharedStride(maya, 'Precise');
   await expect(jonah.findText('Precise')).toBeVisible();
 
-  await openSharingSettings(jonah);
-  await jonah.tapButton(/^End pairing/);
-  await jonah.tapButton('End pairing');
+  await endPairing(jonah);
 
   await maya.tapButton('Minimize walk');
   await openPlus(maya);
@@ -79,23 +71,29 @@ test('a preview ends after 7 days, and reinstalling does not restart it', async 
   await expect(reinstalledPhone.findText(PREVIEW_ENDED_TEXT)).toBeVisible();
 });
 
-for (const [description, behavior, expectedMessage] of [
-  ['refused', 'refuse', 'The purchase didn’t go through'],
-  ['stalled', 'stall', 'The store hasn’t answered yet'],
-] as const) {
-  test(`a ${description} purchase changes nothing and shows a message`, async ({ environment }) => {
-    const phone = await createPhoneWithoutPlus(environment);
-    await setPurchaseBehavior(phone, behavior);
+test('a refused purchase changes nothing and shows a message', async ({ environment }) => {
+  const phone = await createPhoneWithoutPlus(environment);
+  await setPurchaseBehavior(phone, 'refuse');
 
-    await phone.tapButton('Subscribe');
+  await phone.tapButton('Subscribe');
 
-    await expect(phone.findText(expectedMessage)).toBeVisible({
-      timeout: STALLED_PURCHASE_TIMEOUT_MS,
-    });
-    await expect(phone.findText(PREVIEW_ENDED_TEXT)).toBeVisible();
-    await expect(phone.findButton('Subscribe')).toBeEnabled();
-  });
-}
+  await expect(phone.findText('The purchase didn’t go through')).toBeVisible();
+  await expect(phone.findText(PREVIEW_ENDED_TEXT)).toBeVisible();
+  await expect(phone.findButton('Subscribe')).toBeEnabled();
+});
+
+test('a stalled purchase changes nothing and shows a message', async ({ environment }) => {
+  const phone = await createPhoneWithoutPlus(environment);
+  await setPurchaseBehavior(phone, 'stall');
+  await phone.page.clock.install();
+
+  await phone.tapButton('Subscribe');
+  await phone.page.clock.runFor(MINUTE_MS);
+
+  await expect(phone.findText('The store hasn’t answered yet')).toBeVisible();
+  await expect(phone.findText(PREVIEW_ENDED_TEXT)).toBeVisible();
+  await expect(phone.findButton('Subscribe')).toBeEnabled();
+});
 
 test('Plus expiring mid-stride lowers Precise permanently and tells the walker', async ({
   environment,

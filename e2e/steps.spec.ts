@@ -1,6 +1,7 @@
 import { openAccountRow } from './support/account';
 import { DAY_MS, MINUTE_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { completeOnboarding, openStepSource } from './support/onboarding';
 import { findPartnerCard, toggleStepSharing } from './support/pairing';
 import type { Phone } from './support/phone';
 import { findField } from './support/signIn';
@@ -17,7 +18,7 @@ test('counts steps after onboarding without an account or a network', async ({ e
   const phone = await environment.createPhone();
   await phone.setOnline(false);
 
-  await phone.tapButton('Continue');
+  await openStepSource(phone);
   await phone.page.getByRole('radio', { name: 'Phone pedometer' }).click();
   await phone.tapButton('Continue');
   await findField(phone, 'Daily goal').fill('8 000');
@@ -32,7 +33,7 @@ test('continues to Home when the step permission is denied', async ({ environmen
   const phone = await environment.createPhone();
   await phone.page.evaluate(() => devPhone.services.stepSources.health.setPermission('denied'));
 
-  await phone.tapButton('Continue');
+  await openStepSource(phone);
   await phone.tapButton('Continue');
   await expect(phone.findButton('Open Settings')).toBeVisible();
   await phone.tapButton('Continue anyway');
@@ -79,14 +80,11 @@ test('asks before discarding an edited goal', async ({ environment }) => {
   await expect(phone.findText('7,000 a day')).toBeVisible();
 });
 
-test('counts a streak of three days and keeps the best after a missed day', async ({
+test('a three-day streak resets to 0 after a missed day, and the best stays 3', async ({
   environment,
 }) => {
   const phone = await environment.createPhone();
-  await phone.tapButton('Continue');
-  await phone.tapButton('Continue');
-  await findField(phone, 'Daily goal').fill('5,000');
-  await phone.tapButton('Save');
+  await completeOnboarding(phone, '5,000');
 
   for (const expectedStreak of ['1 day', '2 days', '3 days']) {
     await phone.addSteps(5_200);

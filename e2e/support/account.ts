@@ -15,7 +15,7 @@ export async function submitAccountDeletion(phone: Phone, confirmation = 'DELETE
 /** Signs out from Home. */
 export async function signOut(phone: Phone) {
   await openAccountRow(phone, 'Sign out');
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await phone.tapSheetButton('Sign out');
 }
 
 /** Grants the notification permission from Home, and returns to Home once the token is uploaded. */

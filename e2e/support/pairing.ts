@@ -1,6 +1,7 @@
 import type { Environment } from './environment';
 import type { Phone } from './phone';
 import { findField } from './signIn';
+import { findSwitch, openSharingSettings } from './strides';
 
 /** Two display names of the maximum length, 30 characters. */
 export const LONG_NAMES = ['Alexandria Montgomery-Whitford', 'Bartholomew Featherstonehaughs'];
@@ -38,9 +39,16 @@ export async function joinInvite(phone: Phone, inviteCode: string) {
   await submitInviteCode(phone, inviteCode);
 }
 
+/** Ends the pairing from Home, and leaves the phone on Sharing Settings. */
+export async function endPairing(phone: Phone) {
+  await openSharingSettings(phone);
+  await phone.tapButton(/^End pairing/);
+  await phone.tapSheetButton('End pairing');
+}
+
 /** Toggles step sharing from Home, and returns to Home. */
 export async function toggleStepSharing(phone: Phone) {
-  await phone.tapButton(/your steps/);
-  await phone.page.getByRole('switch', { name: 'Share step progress' }).click();
+  await openSharingSettings(phone);
+  await findSwitch(phone, 'Share step progress').click();
   await phone.tapButton('Back');
 }

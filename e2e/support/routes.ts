@@ -7,8 +7,9 @@ import {
 import { createThumbnail } from '../../src/domain/routeThumbnail';
 import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
 import { writeRoute } from '../../src/store/routes/routeStorage';
-import { DAY_MS, MINUTE_MS, START_TIME } from './environment';
+import { DAY_MS, MINUTE_MS, START_TIME, type Environment } from './environment';
 import type { Phone } from './phone';
+import { enableMap, simulateMovement, startStride } from './strides';
 
 /** Paths along the streets of the SVG map, one compass direction per block. */
 const PATHS = [
@@ -65,6 +66,15 @@ export async function seedRoutes({ page }: Phone, routeCount: number) {
       Promise.all(items.map(([key, value]) => devPhone.services.storage.setItem(key, value))),
     entries,
   );
+}
+
+/** Records a route of about 840 m, and leaves the phone on the Routes tab. */
+export async function recordRoute(environment: Environment, phone: Phone) {
+  await startStride(phone);
+  await enableMap(phone);
+  await simulateMovement(environment, phone, 10 * MINUTE_MS);
+  await phone.tapButton('Stop');
+  await phone.tapTab('Routes');
 }
 
 export async function listRouteKeys({ page }: Phone) {
