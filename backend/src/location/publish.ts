@@ -34,7 +34,7 @@ export function publishLocation(
     const stored = await findLocation(client, locationKey, userId);
     const isFrozen = stored !== null && consent.stride?.state === 'paused';
     const decision = decidePublish(
-      isFrozen ? freezePoint(received, stored) : received,
+      isFrozen ? freezePoint(received, stored, now) : received,
       stored,
       now,
     );

@@ -34,8 +34,16 @@ function isOutOfOrder(received: LatestLocation, stored: LatestLocation): boolean
 }
 
 /** While paused, a publish is a heartbeat: it refreshes `recordedAt` and does not move the point. */
-export function freezePoint(received: LatestLocation, stored: LatestLocation): LatestLocation {
-  if (!received.point || !stored.point) {
+export function freezePoint(
+  received: LatestLocation,
+  stored: LatestLocation,
+  now: Date,
+): LatestLocation {
+  // If the phone went offline before the pause, the stored point is not where the walker paused.
+  const isStoredOutdated =
+    stored.consentVersion !== received.consentVersion &&
+    differenceInMilliseconds(now, stored.nextPublishAt) > JITTER_TOLERANCE_MS;
+  if (!received.point || !stored.point || isStoredOutdated) {
     return received;
   }
   const isLevelRaised = received.point.level === 'precise' && stored.point.level === 'approximate';

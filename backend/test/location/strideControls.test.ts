@@ -33,6 +33,18 @@ describe('pause', () => {
     expect(await getPartnerLocation(partner)).toMatchObject({ state: 'paused', point: ORIGIN });
   });
 
+  it('freezes at the first heartbeat if the phone went offline before the pause', async () => {
+    const { walker, partner, strideId } = await createSharedStride(server, { level: 'precise' });
+    server.clock.advance(20 * MINUTE_MS);
+    await changeStrideState(walker, strideId, 'paused');
+
+    await publishLocation(walker, WAYPOINT);
+    server.clock.advance(5 * MINUTE_MS);
+    await publishLocation(walker, DESTINATION);
+
+    expect(await getPartnerLocation(partner)).toMatchObject({ state: 'paused', point: WAYPOINT });
+  });
+
   it('stays paused while heartbeats arrive', async () => {
     const { walker, partner, strideId } = await createSharedStride(server);
     await changeStrideState(walker, strideId, 'paused');
