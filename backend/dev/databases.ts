@@ -69,12 +69,11 @@ async function createDatabase(
   }
 }
 
+/**
+ * PostgreSQL waits up to 5 seconds for connections to close. For a non-superuser, `WITH (FORCE)`
+ * would fail while an autovacuum worker is connected.
+ */
 async function dropDatabase(client: pg.Client, name: string): Promise<void> {
-  // For a non-superuser, `WITH (FORCE)` fails while an autovacuum worker is connected.
-  await client.query(
-    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
-    [name],
-  );
   await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }
 

@@ -11,12 +11,8 @@ async function hasDatabase(name) {
   return rowCount === 1;
 }
 
-it('drops a temporary database that still has a connection', async () => {
+it('drops a temporary database', async () => {
   const database = await createTemporaryDatabase();
-  const client = new pg.Client(database.url);
-  // The drop terminates this connection.
-  client.on('error', () => undefined);
-  await client.connect();
 
   await database.drop();
 
