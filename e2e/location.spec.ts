@@ -1,6 +1,7 @@
 import { signOut } from './support/account';
 import { HOUR_MS, MINUTE_MS } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { endPairing } from './support/pairing';
 import type { Phone } from './support/phone';
 import { PREVIEW_MS } from './support/plus';
 import {
@@ -256,10 +257,8 @@ test('unpairing mid-stride stops sharing while the stride continues', async ({
 }) => {
   const { walker, partner } = await createSharedStride(environment, 'Precise');
   await partner.tapButton('Home');
-  await openSharingSettings(partner);
 
-  await partner.tapButton(/^End pairing/);
-  await partner.tapButton('End pairing');
+  await endPairing(partner);
 
   await expect(walker.findButton('Sharing: Off')).toBeVisible();
   await expect(walker.findButton('Pause')).toBeVisible();
