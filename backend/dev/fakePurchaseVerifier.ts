@@ -11,7 +11,7 @@ import { handleStoreNotification } from '../src/entitlements/subscriptions.js';
 import type { Clock } from '../src/Clock.js';
 import { definePublicRoute, type Route } from '../src/http/route.js';
 
-export interface FakePurchaseVerifier extends PurchaseVerifier {
+interface FakePurchaseVerifier extends PurchaseVerifier {
   /** `PUT /dev/subscriptions`, which changes the status of every subscription. */
   route: Route;
 }

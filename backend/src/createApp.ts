@@ -15,7 +15,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** What an entry point mounts in addition to the API. */
-export interface AppExtensions {
+interface AppExtensions {
   middleware?: RequestHandler[];
   routes?: Route[];
 }

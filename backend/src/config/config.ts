@@ -35,7 +35,7 @@ const serverSchema = z.object({
   SMS_GATEWAY_ADDRESS: z.string().includes(PHONE_NUMBER_PLACEHOLDER).includes('@').optional(),
 });
 
-export interface Config {
+interface Config {
   databaseUrl: string;
   poolSize: number;
   host: string | undefined;

@@ -32,7 +32,7 @@ const NOT_FOUND_ERRORS: unknown[] = [
   APIError.TRANSACTION_ID_NOT_FOUND,
 ];
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   bundleId: string;
   appAppleId: number;
   rootCertificates: Buffer[];

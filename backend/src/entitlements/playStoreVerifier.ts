@@ -23,7 +23,7 @@ const developerNotificationSchema = z.object({
   voidedPurchaseNotification: purchaseReferenceSchema.optional(),
 });
 
-export interface PlayStoreOptions {
+interface PlayStoreOptions {
   packageName: string;
   /** The service account that calls the Play Developer API. */
   clientEmail: string;

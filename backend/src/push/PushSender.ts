@@ -11,7 +11,7 @@ export interface PushMessage extends PushToken {
 }
 
 /** `invalidToken` means that the push service will never accept the token again. */
-export type PushResult = 'sent' | 'invalidToken';
+type PushResult = 'sent' | 'invalidToken';
 
 export interface PushSender {
   /** Rejects on a timeout, and on any refusal that is not about the token. */

@@ -4,7 +4,7 @@ import { CLOSE_CODES } from './closeCodes.js';
 import type { RealtimeMessage } from './schemas.js';
 
 export const MAX_SOCKETS_PER_USER = 4;
-export const MAX_BUFFERED_BYTES = 256 * 1024;
+const MAX_BUFFERED_BYTES = 256 * 1024;
 
 /** The authenticated sockets of this process. */
 export interface SocketRegistry {

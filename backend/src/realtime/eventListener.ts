@@ -5,7 +5,7 @@ import { EVENT_CHANNEL, type RealtimeEvent } from './events.js';
 const RECONNECT_DELAY_MS = 500;
 const PROBE_INTERVAL_MS = 10_000;
 
-export interface EventListener {
+interface EventListener {
   /** Rejects if the first connection fails. A connection lost later is reopened until `stop`. */
   start(): Promise<void>;
   stop(): Promise<void>;

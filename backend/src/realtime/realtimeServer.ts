@@ -8,7 +8,7 @@ import { createEventListener } from './eventListener.js';
 
 const MAX_MESSAGE_BYTES = 1024;
 
-export interface RealtimeServer {
+interface RealtimeServer {
   start(): Promise<void>;
   stop(): Promise<void>;
   /** Destroys the sockets that have not completed the closing handshake. */
