@@ -28,6 +28,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright requires a fixture's first parameter to be a destructuring pattern.
+    files: ['e2e/support/fixtures.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['index.ts', 'src/**', 'modules/**'],
     ignores: TEST_FILES,
     rules: {
