@@ -64,17 +64,17 @@ it('is retried with the age of the tap and without coordinates', async () => {
   expect(await readAllStorage(app)).not.toContain(String(latitude));
 });
 
-it('does not send the frozen point of a pause as the destination', async () => {
+it('sends the current position, not the frozen point, as the destination after a pause', async () => {
   const { app } = await createSharingWalker('precise');
   app.dispatch(pauseStride());
   await moveWalker(app, 5 * MINUTE_MS);
+  const { lat, lng } = await app.services.location.getCurrentFix();
 
   await app.dispatch(finishStride('arrived'));
   await advanceTime();
 
   const { body } = app.server.listRequests('PUT /strides/:id/state').at(-1);
-  expect(body.state).toBe('arrived');
-  expect(body.fix).toBeUndefined();
+  expect(body).toMatchObject({ state: 'arrived', fix: { latitude: lat, longitude: lng } });
 });
 
 it('shows the level of a continuous point that may have replaced the arrival', async () => {

@@ -71,8 +71,7 @@ export function finishStrideSharing(strideId: string, outcome: StrideOutcome): A
         ? { strideId, level, arrivedAt: clock.getTime() }
         : null;
     if (level !== 'off') {
-      // The frozen point of a pause would mark an earlier position as the destination.
-      const finalFix = arrival && !isPaused ? dispatch(createOutgoingFix()) : null;
+      const finalFix = arrival && dispatch(createOutgoingFix({ isArrival: true }));
       dispatch(enqueueStrideState(strideId, outcome, finalFix ?? undefined));
     } else if (isPaused) {
       // This only ends the pause of continuous sharing, so an arrival must not be announced.

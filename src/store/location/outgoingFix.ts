@@ -9,22 +9,33 @@ import { selectCurrentFix, selectLocationPermission } from './selectors';
 
 const MAX_FIX_AGE_MS = 2 * millisecondsInMinute;
 
-/** Returns the position that consent covers at `time`: the frozen point, or else a recent fix. */
-export function selectPublishableFix(state: RootState, time: number): LocationFix | null {
+/**
+ * Returns the position that consent covers at `time`: the frozen point, or else a recent fix. An
+ * arrival ends the pause, because the frozen point would mark the wrong destination.
+ */
+export function selectPublishableFix(
+  state: RootState,
+  time: number,
+  { isArrival = false } = {},
+): LocationFix | null {
   if (!selectHasSharingPermission(state)) return null;
   const { publication } = state.consent;
-  if (selectIsPointFrozen(state)) return publication && { ...publication.point, time };
+  if (selectIsPointFrozen(state) && !isArrival) {
+    return publication && { ...publication.point, time };
+  }
   const fix = selectCurrentFix(state);
   return isFixRecent(fix, time, MAX_FIX_AGE_MS) ? fix : null;
 }
 
 /** Every coordinate that leaves the phone is created here, at no more than the granted level. */
-export function createOutgoingFix(): AppThunk<ApiSchemas['LocationFix'] | null> {
+export function createOutgoingFix({ isArrival = false } = {}): AppThunk<
+  ApiSchemas['LocationFix'] | null
+> {
   return (dispatch, getState, { clock }) => {
     const state = getState();
     const time = clock.getTime();
     const grant = selectGrant(state);
-    const fix = selectPublishableFix(state, time);
+    const fix = selectPublishableFix(state, time, { isArrival });
     if (!grant || !fix) {
       dispatch(publicationCreated({ publication: null, time }));
       return null;
