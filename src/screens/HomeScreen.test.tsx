@@ -156,7 +156,7 @@ it('opens Together from an unread encouragement', async () => {
   await app.dispatch(fetchEncouragements());
   const navigationRef = await renderScreen(app, 'Tabs');
 
-  await pressControl('Jonah: Proud of you');
+  await pressControl('Jonah: Proud of you · just now');
 
   expect(navigationRef.getCurrentRoute().name).toBe('Together');
 });

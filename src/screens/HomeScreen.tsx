@@ -13,7 +13,7 @@ import { NoticeList } from '../components/sharing/NoticeList';
 import { SharingBanner } from '../components/sharing/SharingBanner';
 import { LinkBanner, Notice, Screen, Strong, useIsCompact, useIsLargeText } from '../components/ui';
 import { calculateProgress, isGoalMet } from '../domain/days';
-import { formatDate, formatTime } from '../domain/formatTimes';
+import { formatAge, formatDate, formatTime } from '../domain/formatTimes';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useEncouragementSender } from '../hooks/useEncouragementSender';
 import { useLocationNotices } from '../hooks/useLocationNotices';
@@ -142,7 +142,8 @@ function UnreadEncouragementBanner({ partner }: { partner: Partner }): ReactElem
   const encouragement = useAppSelector(selectEncouragements).find(
     ({ status }) => status === 'received',
   );
-  if (unreadCount === 0 || !encouragement) return null;
+  const currentTime = useAppSelector(selectCurrentTime);
+  if (unreadCount === 0 || !encouragement?.sentAt) return null;
   const { icon, message } = ENCOURAGEMENT_LABELS[encouragement.kind];
   return (
     <LinkBanner
@@ -150,7 +151,8 @@ function UnreadEncouragementBanner({ partner }: { partner: Partner }): ReactElem
       tone="partner"
       onPress={() => navigation.navigate('Tabs', { screen: 'Together' })}
     >
-      <Strong>{partner.displayName}:</Strong> {message}
+      <Strong>{partner.displayName}:</Strong> {message} ·{' '}
+      {formatAge(currentTime - encouragement.sentAt)}
     </LinkBanner>
   );
 }

@@ -30,6 +30,7 @@ interface PartnerLocationViewProps {
 
 const PLACEHOLDER_CAPTIONS: Partial<Record<DisplayedLocationState, string>> = {
   unavailable: 'The map returns when it has one again.',
+  unknown: 'If they’re sharing, the map appears once you’re connected.',
   arrived: 'No location was sent with it.',
 };
 
@@ -92,7 +93,7 @@ function PartnerLocationView({ name, onBack }: PartnerLocationViewProps): ReactE
         subtitle={describeLocationAge(location, currentTime)}
         state={location.state}
       />
-      {isViewerOffline && (
+      {isViewerOffline && location.state !== 'unknown' && (
         <Notice
           icon="cloud-offline-outline"
           message="You’re offline, so this may be out of date."
