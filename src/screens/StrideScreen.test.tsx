@@ -138,3 +138,12 @@ it.each([
   platform.restore();
   expect(screen.queryAllByText('Keep your walk running')).toHaveLength(expectedCount);
 });
+
+it('does not label the chip Off before the server confirms a revoke', async () => {
+  const { backend } = await renderSharedStride();
+  backend.setFault('offline');
+
+  await pressControl('Revoke');
+
+  expect(screen.getByRole('button', { name: 'Sharing: Turning off…' })).toBeVisible();
+});

@@ -59,3 +59,19 @@ it('allows Revoke while an upgrade is unconfirmed', () => {
     true,
   );
 });
+
+it('reports a pending downgrade to a lower level', () => {
+  const status = { ...OFF_STATUS, mode: 'stride', level: 'approximate', hasPendingDowngrade: true };
+
+  expect(describeLocationVisibility('Jonah', status)).toBe(
+    'Jonah sees your approximate location. Your last location may still be visible.',
+  );
+});
+
+it('reports a pending downgrade during continuous sharing', () => {
+  const status = { mode: 'continuous', level: 'approximate', hasPendingDowngrade: true };
+
+  expect(createSummary(status, true).locationNote).toBe(
+    'Continuous sharing is on. Your last location may still be visible.',
+  );
+});

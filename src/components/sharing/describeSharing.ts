@@ -13,6 +13,8 @@ export interface SharingSummary {
   tone?: ToneName;
 }
 
+const PENDING_DOWNGRADE_NOTE = 'Your last location may still be visible.';
+
 function describeLocation({ mode, level, isPaused }: SharingStatus): string | null {
   if (mode === 'off') return null;
   const qualifier = level === 'approximate' ? 'roughly ' : '';
@@ -44,19 +46,23 @@ function describeVisibleData(status: SharingStatus, areStepsVisible: boolean): s
   ]);
 }
 
+function appendPendingNote(sentence: string, { hasPendingDowngrade }: SharingStatus): string {
+  return hasPendingDowngrade ? `${sentence} ${PENDING_DOWNGRADE_NOTE}` : sentence;
+}
+
 function describeLocationState(
   status: SharingStatus,
   isContinuousOn: boolean,
 ): Pick<SharingSummary, 'locationNote' | 'icon' | 'tone'> {
   if (isContinuousOn) {
-    return { locationNote: 'Continuous sharing is on.', icon: 'infinite', tone: 'partner' };
+    const locationNote = appendPendingNote('Continuous sharing is on.', status);
+    return { locationNote, icon: 'infinite', tone: 'partner' };
   }
   if (isLocationUpgradePending(status)) {
     return { locationNote: 'Turning on location…', icon: 'eye-outline', tone: 'partner' };
   }
   if (status.hasPendingDowngrade) {
-    const locationNote = 'Your last location may still be visible.';
-    return { locationNote, icon: 'time-outline', tone: 'warning' };
+    return { locationNote: PENDING_DOWNGRADE_NOTE, icon: 'time-outline', tone: 'warning' };
   }
   if (status.mode === 'off') {
     return { locationNote: 'Location is off.', icon: 'shield-checkmark-outline' };
@@ -90,5 +96,5 @@ export function describeLocationVisibility(
   const visibleData = describeVisibleData(status, false);
   return visibleData === null
     ? `${partnerName} can’t see where you are.`
-    : `${partnerName} sees ${visibleData}.`;
+    : appendPendingNote(`${partnerName} sees ${visibleData}.`, status);
 }

@@ -114,7 +114,8 @@ export function createFailureNotice(partnerName: string, failure: SharingFailure
   const messages: Record<SharingFailure, string> = {
     noPermission: 'Alongside isn’t allowed to use your location.',
     noFix: 'Your phone can’t find where you are. It often helps to move into the open.',
-    network: 'There’s no connection. Sharing carries on when you’re back online.',
+    network:
+      'There’s no connection, so only your last location shows. Sharing carries on when you’re back online.',
   };
   return {
     icon: 'warning-outline',

@@ -18,9 +18,13 @@ function getLevelAppearance({
   mode,
   level,
   isPaused,
+  hasPendingDowngrade,
   failure,
 }: SharingStatus): Pick<MapButtonProps, 'label' | 'icon' | 'tone'> {
   const { label: levelLabel, icon, tone } = LEVEL_APPEARANCES[level];
+  if (mode === 'off' && hasPendingDowngrade) {
+    return { label: 'Sharing: Turning off…', icon: 'time-outline', tone: 'warning' };
+  }
   if (mode === 'off') return { label: 'Sharing: Off', icon };
   if (isPaused) return { label: `Paused: ${levelLabel}`, icon: 'pause', tone: 'paused' };
   const label = `${mode === 'continuous' ? 'Continuous' : 'Sharing'}: ${levelLabel}`;
