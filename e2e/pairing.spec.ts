@@ -123,6 +123,7 @@ test('refuses a second pairing while one is active', async ({ environment }) => 
   await submitInviteCode(maya, inviteCode);
 
   await expect(maya.findText('End current pairing first')).toBeVisible();
+  await expect(maya.findText(/^You’re paired with Jonah/)).toBeVisible();
 });
 
 test('removes the partner from both phones when one ends the pairing', async ({ environment }) => {
