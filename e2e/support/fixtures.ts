@@ -29,7 +29,7 @@ export const test = baseTest.extend<
     },
     { scope: 'worker' },
   ],
-  async environment({ browser, backend, previewUrl, timezoneId }, provideFixture) {
+  async environment({ browser, backend, previewUrl, timezoneId }, provideFixture, testInfo) {
     const environment = await createEnvironment({
       browser,
       backend,
@@ -38,6 +38,9 @@ export const test = baseTest.extend<
     });
     await provideFixture(environment);
     await Promise.all(environment.phones.map(({ page }) => page.context().close()));
+    // The reporter prints attachments only for a failed test.
+    const backendLog = backend.drainLog();
+    if (backendLog) await testInfo.attach('backend log', { body: backendLog });
     expect(environment.phones.flatMap(({ errors }) => errors)).toEqual([]);
   },
 });
