@@ -10,14 +10,15 @@ import { partnerRoutes } from './partner/routes.js';
 import { pushRoutes } from './push/routes.js';
 import { stepRoutes } from './steps/routes.js';
 
+/** Express tests routes in order, so the most frequent come first. */
 export const routes: Route[] = [
+  ...locationRoutes,
+  ...partnerRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...stepRoutes,
   ...pairingRoutes,
-  ...partnerRoutes,
-  ...locationRoutes,
   ...encouragementRoutes,
   ...pushRoutes,
   ...entitlementRoutes,
