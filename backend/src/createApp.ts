@@ -1,17 +1,14 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createAppContext, type AppContext, type Dependencies } from './AppContext.js';
 import { createExpressApp } from './http/expressApp.js';
+import { createHttpServer } from './http/httpServer.js';
 import type { Route } from './http/route.js';
 import { createRealtimeServer } from './realtime/realtimeServer.js';
 import { routes } from './routes.js';
 import { scheduleSweeps } from './sweeps.js';
 
-// Longer than the 30-second publish interval and the 60-second idle timeout of common proxies.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const REQUEST_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** What an entry point mounts in addition to the API. */
@@ -30,8 +27,7 @@ export interface App {
 
 export function createApp(dependencies: Dependencies, extensions: AppExtensions = {}): App {
   const context = createAppContext(dependencies);
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
+  const httpServer = createHttpServer(
     createExpressApp(
       context,
       [...routes, ...(extensions.routes ?? [])],
